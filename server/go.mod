@@ -1,0 +1,3 @@
+module kilocycle.app/server
+
+go 1.26.0
