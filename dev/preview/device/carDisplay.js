@@ -1,0 +1,1 @@
+export { createFakeCarDisplay as createPreviewCarDisplay } from '../../../test/device/carDisplay'

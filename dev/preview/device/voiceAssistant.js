@@ -1,0 +1,1 @@
+export { createFakeVoiceAssistant as createPreviewVoiceAssistant } from '../../../test/device/voiceAssistant'

@@ -1,0 +1,1 @@
+export { createFakeWidgetHost as createPreviewWidgetHost } from '../../../test/device/widgetHost'

@@ -1,0 +1,7 @@
+import { createObservableValue } from '../../src/device/observableValue'
+
+export function createFakeHardwareKeyboard() {
+  const spaceKey = createObservableValue()
+
+  return { subscribeToSpaceKey: spaceKey.subscribe, simulateSpaceKey: () => spaceKey.set() }
+}
