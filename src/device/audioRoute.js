@@ -15,7 +15,7 @@ const CAST_ROUTE_TYPES = ['airPlay', 'bluetooth', 'tv']
  * @typedef {object} AudioRoute
  * @property {() => Route} getRoute
  * @property {(listener: (route: Route) => void) => () => void} subscribe
- * @property {(listener: () => void) => () => void} subscribeToLoss Fires when the output in use,
+ * @property {(listener: () => void) => () => void} subscribeToRouteLoss Fires when the output in use,
  *   such as a pair of headphones, disconnects, whatever the player's state.
  * @property {() => void} showPicker Opens the AirPlay picker or Android's Output Switcher.
  */
@@ -32,7 +32,7 @@ export function createAudioRoute() {
   return {
     getRoute: route.get,
     subscribe: route.subscribe,
-    subscribeToLoss(listener) {
+    subscribeToRouteLoss(listener) {
       const subscription = KilocycleDevice.onAudioRouteLoss(() => listener())
       return () => subscription.remove()
     },

@@ -1,7 +1,7 @@
-import { createObservableValue } from '../../src/device/observableValue'
+import { createEmitter } from '../../src/tools/createEmitter'
 
 export function createFakeAudioLevel() {
-  const level = createObservableValue({ left: 0, right: 0 })
+  const level = createEmitter()
 
-  return { subscribe: level.subscribe, simulateLevel: level.set }
+  return { subscribe: level.subscribe, simulateLevel: level.emit }
 }

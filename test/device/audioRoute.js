@@ -1,22 +1,23 @@
 import { createObservableValue } from '../../src/device/observableValue'
+import { createEmitter } from '../../src/tools/createEmitter'
 
 export const SPEAKER_ROUTE = { type: 'speaker', name: 'Speaker', isCasting: false }
 
 export function createFakeAudioRoute() {
   const route = createObservableValue(SPEAKER_ROUTE)
-  const loss = createObservableValue()
+  const loss = createEmitter()
 
   const audioRoute = {
     pickerOpenCount: 0,
     getRoute: route.get,
     subscribe: route.subscribe,
-    subscribeToLoss: loss.subscribe,
+    subscribeToRouteLoss: loss.subscribe,
     showPicker() {
       audioRoute.pickerOpenCount += 1
     },
     simulateRoute: route.set,
-    simulateLoss() {
-      loss.set()
+    simulateRouteLoss() {
+      loss.emit()
       route.set(SPEAKER_ROUTE)
     }
   }

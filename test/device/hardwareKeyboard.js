@@ -1,7 +1,7 @@
-import { createObservableValue } from '../../src/device/observableValue'
+import { createEmitter } from '../../src/tools/createEmitter'
 
 export function createFakeHardwareKeyboard() {
-  const spaceKey = createObservableValue()
+  const spaceKey = createEmitter()
 
-  return { subscribeToSpaceKey: spaceKey.subscribe, simulateSpaceKey: () => spaceKey.set() }
+  return { subscribeToSpaceKey: spaceKey.subscribe, simulateSpaceKey: () => spaceKey.emit() }
 }
