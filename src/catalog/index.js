@@ -1,0 +1,5 @@
+export { createCatalog } from './createCatalog'
+export { getCountryName, getGenreName } from './groups'
+export { getInitials } from './initials'
+export { normalizeSearchText } from './searchText'
+export { stationSchema } from './stationSchema'
