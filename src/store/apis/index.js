@@ -1,0 +1,1 @@
+export { baseApi as api } from './baseApi'

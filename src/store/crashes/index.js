@@ -1,0 +1,7 @@
+export default function crashesReducer(state = {}) {
+  return state
+}
+
+export const crashesPersistence = {}
+
+export function startCrashesListeners() {}

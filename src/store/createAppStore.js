@@ -1,0 +1,49 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+import { FLUSH, PAUSE, PERSIST, REHYDRATE } from 'redux-persist'
+
+import { createCatalog } from '../catalog'
+
+import { api } from './apis'
+import { startAppListeners } from './listeners'
+import { createPersistence, storageLoaded } from './persistence'
+import { createRootReducer, persistenceDeclarations } from './rootReducer'
+
+// The development checks walk the whole state on each action. These two parts can hold tens of
+// thousands of objects, all of them from JSON.
+const UNCHECKED_PATHS = ['records', api.reducerPath]
+const CHECK_WARNING_THRESHOLD_MS = 5000
+
+/**
+ * Thunks and listeners receive `{ device, config, catalog }` as their extra argument.
+ * Dispatch `startApp()` next.
+ */
+export function createAppStore({ device, config, loadStations }) {
+  const persistence = createPersistence(device.storage, persistenceDeclarations)
+  const lifecycle = { store: null, startPromise: null, unsubscribeFunctions: [] }
+  const extra = { device, config, catalog: createCatalog(loadStations), persistence, lifecycle }
+
+  const listenerMiddleware = createListenerMiddleware({ extra })
+  startAppListeners(listenerMiddleware.startListening)
+
+  const checkOptions = { ignoredPaths: UNCHECKED_PATHS, warnAfter: CHECK_WARNING_THRESHOLD_MS }
+  lifecycle.store = configureStore({
+    reducer: createRootReducer(persistence),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: checkOptions,
+        serializableCheck: {
+          ...checkOptions,
+          ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE, storageLoaded.type]
+        }
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware)
+  })
+  return lifecycle.store
+}
+
+/** `store.dispatch(getServices())` hands the extra argument to React and to the integrations. */
+export const getServices =
+  () =>
+  (dispatch, getState, { device, config, catalog }) => ({ device, config, catalog })

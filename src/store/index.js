@@ -1,0 +1,2 @@
+export { createAppStore, getServices } from './createAppStore'
+export { startApp, stopApp } from './startup'

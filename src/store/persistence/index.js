@@ -1,0 +1,3 @@
+export { createPersistence } from './createPersistence'
+export * from './persistenceActions'
+export { startPersistenceListeners } from './persistenceListeners'

@@ -1,0 +1,2 @@
+export { default } from './runtimeSlice'
+export * from './runtimeSlice'

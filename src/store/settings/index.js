@@ -1,0 +1,2 @@
+export { default } from './settingsSlice'
+export * from './settingsSlice'

@@ -1,0 +1,51 @@
+import { clearAllListeners } from '@reduxjs/toolkit'
+
+import { restoreSession } from './account'
+import { api } from './apis'
+import {
+  appBackgrounded,
+  appForegrounded,
+  appStarted,
+  linkReceived,
+  networkChanged
+} from './runtime'
+
+const UNKNOWN_NETWORK = { isConnected: true, type: 'unknown' }
+
+async function runStartupSteps(dispatch, { device, lifecycle, persistence }) {
+  const [network, initialUrl] = await Promise.all([
+    device.networkMonitor.getState().catch(() => UNKNOWN_NETWORK),
+    device.linking.getInitialUrl().catch(() => null),
+    persistence.load(lifecycle.store).then(() => dispatch(restoreSession()))
+  ])
+
+  dispatch(appStarted({ isForeground: device.appState.isActive(), network }))
+
+  lifecycle.unsubscribeFunctions.push(
+    device.networkMonitor.subscribe((state) => dispatch(networkChanged(state))),
+    device.appState.subscribe((isActive) =>
+      dispatch(isActive ? appForegrounded() : appBackgrounded())
+    ),
+    device.linking.subscribe((url) => dispatch(linkReceived(url)))
+  )
+  if (initialUrl) dispatch(linkReceived(initialUrl))
+}
+
+/**
+ * Restores the stored state, dispatches `appStarted` and subscribes to the device. It runs once:
+ * every entry point, with or without a screen, dispatches it and awaits the same promise.
+ */
+export const startApp = () => (dispatch, getState, extra) => {
+  extra.lifecycle.startPromise ??= runStartupSteps(dispatch, extra)
+  return extra.lifecycle.startPromise
+}
+
+/** Cancels listeners, requests and device subscriptions, and saves the state for the last time. */
+export const stopApp =
+  () =>
+  async (dispatch, getState, { lifecycle, persistence }) => {
+    lifecycle.unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe())
+    dispatch(clearAllListeners())
+    dispatch(api.util.resetApiState())
+    await persistence.close()
+  }

@@ -1,0 +1,32 @@
+import { createTestApp } from '../../test/createTestApp'
+
+import { selectRecord } from './records'
+import { selectIsNetworkAllowed } from './runtime'
+import { toggleAirplaneMode } from './settings'
+import { startApp } from './startup'
+
+it('restores the airplane switch', async () => {
+  const app = await createTestApp()
+  app.store.dispatch(toggleAirplaneMode())
+
+  const { store } = await app.restart()
+
+  expect(selectIsNetworkAllowed(store.getState())).toBe(false)
+})
+
+it('restores records', async () => {
+  const app = await createTestApp({ records: { follows: [{ showId: 'show-1' }] } })
+
+  const { store } = await app.restart()
+
+  expect(selectRecord(store.getState(), 'follows', 'show-1')).toMatchObject({ deleted: false })
+})
+
+it('reads storage once when several entry points start the app', async () => {
+  const { store, device } = await createTestApp()
+  jest.spyOn(device.storage, 'getAllKeys')
+
+  await store.dispatch(startApp())
+
+  expect(device.storage.getAllKeys).not.toHaveBeenCalled()
+})

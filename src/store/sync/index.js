@@ -1,0 +1,7 @@
+export default function syncReducer(state = {}) {
+  return state
+}
+
+export const syncPersistence = {}
+
+export function startSyncListeners() {}

@@ -1,0 +1,37 @@
+import { createSlice, nanoid } from '@reduxjs/toolkit'
+
+const addId = (payload) => ({ payload: { ...payload, id: nanoid() } })
+
+const uiSlice = createSlice({
+  name: 'ui',
+  initialState: { notice: null, navigationRequest: null },
+  reducers: {
+    /** Takes `{ messageKey, values?, action?: { labelKey, action } }`; `action` is a plain action. */
+    showNotice: {
+      prepare: addId,
+      reducer(state, { payload: notice }) {
+        state.notice = notice
+      }
+    },
+    noticeDismissed(state, { payload: noticeId }) {
+      if (state.notice?.id === noticeId) state.notice = null
+    },
+    /** Takes `{ name, params? }`. The request waits until a navigator is mounted. */
+    requestNavigation: {
+      prepare: addId,
+      reducer(state, { payload: request }) {
+        state.navigationRequest = request
+      }
+    },
+    navigationHandled(state) {
+      state.navigationRequest = null
+    }
+  }
+})
+
+export const { showNotice, noticeDismissed, requestNavigation, navigationHandled } = uiSlice.actions
+
+export const selectNotice = (state) => state.ui.notice
+export const selectNavigationRequest = (state) => state.ui.navigationRequest
+
+export default uiSlice.reducer
