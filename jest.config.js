@@ -14,7 +14,15 @@ const UNTRANSPILED_APP_PACKAGES = [
   'standard-navigation',
   'until-async'
 ]
-const UNTRANSPILED_NODE_PACKAGES = ['jose', 'get-port']
+const UNTRANSPILED_NODE_PACKAGES = [
+  'geokdbush',
+  'get-port',
+  'is-network-error',
+  'jose',
+  'kdbush',
+  'p-retry',
+  'tinyqueue'
+]
 
 function ignoreAllPackagesExcept(packagePatterns) {
   return [`node_modules/(?!(${packagePatterns.join('|')})/)`]

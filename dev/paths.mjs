@@ -1,0 +1,6 @@
+import path from 'node:path'
+
+export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..')
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache')
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server')
+export const CATALOG_PATH = path.join(ROOT_DIRECTORY, 'src/data/stations.json')
