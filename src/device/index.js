@@ -1,13 +1,23 @@
 import { createAppState } from './appState'
+import { createAudioPlayer } from './audioPlayer'
+import { createAudioRoute } from './audioRoute'
+import { createCarDisplay } from './carDisplay'
 import { createDocuments } from './documents'
+import { createFoldPosture } from './foldPosture'
 import { createHaptics } from './haptics'
+import { createHardwareKeyboard } from './hardwareKeyboard'
 import { createLinking } from './linking'
 import { createLocale } from './locale'
 import { createLocationProvider } from './locationProvider'
 import { createNetworkMonitor } from './networkMonitor'
+import { createPlateRenderer } from './plateRenderer'
 import { createSecureStorage } from './secureStorage'
 import { createSharing } from './sharing'
+import { createSpeechSynthesizer } from './speechSynthesizer'
 import { createStorage } from './storage'
+import { createStreamProbe } from './streamProbe'
+import { createVoiceAssistant } from './voiceAssistant'
+import { createWidgetHost } from './widgetHost'
 
 /** The phone's capabilities. Each member's contract is the typedef in its file. */
 export function createNativeDevice(config) {
@@ -15,14 +25,24 @@ export function createNativeDevice(config) {
 
   return {
     appState: createAppState(),
+    audioPlayer: createAudioPlayer(config),
+    audioRoute: createAudioRoute(),
+    carDisplay: createCarDisplay(),
     documents: createDocuments(),
+    foldPosture: createFoldPosture(),
     haptics: createHaptics(),
+    hardwareKeyboard: createHardwareKeyboard(),
     linking: createLinking(),
     locale: createLocale(),
     locationProvider: createLocationProvider(storage),
     networkMonitor: createNetworkMonitor(),
+    plateRenderer: createPlateRenderer(),
     secureStorage: createSecureStorage(),
     sharing: createSharing(),
-    storage
+    speechSynthesizer: createSpeechSynthesizer(),
+    storage,
+    streamProbe: createStreamProbe(),
+    voiceAssistant: createVoiceAssistant(),
+    widgetHost: createWidgetHost()
   }
 }

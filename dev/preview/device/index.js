@@ -1,23 +1,39 @@
 import { createPreviewAppState } from './appState'
+import { createPreviewAudioRoute } from './audioRoute'
+import { createPreviewCarDisplay } from './carDisplay'
 import { createPreviewDocuments } from './documents'
+import { createPreviewFoldPosture } from './foldPosture'
+import { createPreviewHardwareKeyboard } from './hardwareKeyboard'
 import { createPreviewLinking } from './linking'
 import { createPreviewLocationProvider } from './locationProvider'
 import { createPreviewNetworkMonitor } from './networkMonitor'
+import { createPreviewPlateRenderer } from './plateRenderer'
 import { createPreviewSharing } from './sharing'
+import { createPreviewSpeechSynthesizer } from './speechSynthesizer'
 import { createPreviewStorage } from './storage'
+import { createPreviewVoiceAssistant } from './voiceAssistant'
+import { createPreviewWidgetHost } from './widgetHost'
 
 /** The device of the browser preview, with the members of `createNativeDevice`. */
 export function createPreviewDevice(previewOptions) {
   return {
     appState: createPreviewAppState(),
+    audioRoute: createPreviewAudioRoute(),
+    carDisplay: createPreviewCarDisplay(previewOptions),
     documents: createPreviewDocuments(),
+    foldPosture: createPreviewFoldPosture(previewOptions),
     haptics: { playTick() {} },
+    hardwareKeyboard: createPreviewHardwareKeyboard(),
     linking: createPreviewLinking(),
     locale: { getCountryCode: () => new Intl.Locale(navigator.language).maximize().region },
     locationProvider: createPreviewLocationProvider(),
     networkMonitor: createPreviewNetworkMonitor(),
+    plateRenderer: createPreviewPlateRenderer(),
     secureStorage: createPreviewStorage('secrets'),
     sharing: createPreviewSharing(),
-    storage: createPreviewStorage('storage')
+    speechSynthesizer: createPreviewSpeechSynthesizer(),
+    storage: createPreviewStorage('storage'),
+    voiceAssistant: createPreviewVoiceAssistant(previewOptions),
+    widgetHost: createPreviewWidgetHost(previewOptions)
   }
 }
