@@ -1,0 +1,22 @@
+package feed
+
+import (
+	"bytes"
+	"regexp"
+
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+var xmlDeclarationPattern = regexp.MustCompile(`^\s*<\?xml\s[^>]*>`)
+
+// decodeByteOrderMark converts a document that starts with a byte order mark to UTF-8, which encoding/xml does
+// not do. The mark overrides the declared encoding, so the declaration is dropped with it.
+func decodeByteOrderMark(body []byte) []byte {
+	decodedBody, _, err := transform.Bytes(unicode.BOMOverride(encoding.Nop.NewDecoder()), body)
+	if err != nil || bytes.Equal(decodedBody, body) {
+		return body
+	}
+	return xmlDeclarationPattern.ReplaceAll(decodedBody, nil)
+}

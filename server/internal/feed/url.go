@@ -1,0 +1,83 @@
+package feed
+
+import (
+	"errors"
+	"net/url"
+	"path"
+	"regexp"
+	"strings"
+)
+
+const maxURLBytes = 4096
+
+// ErrInvalidURL reports text that is not a web address.
+var ErrInvalidURL = errors.New("feed URL is not an http or https address")
+
+var (
+	// Podcast apps register these schemes. They replace the http scheme, or are put before it.
+	appSchemePattern = regexp.MustCompile(`(?i)^(?:feed|itpc|pcast|podcast):(?://)?`)
+	anySchemePattern = regexp.MustCompile(`(?i)^[a-z][a-z0-9+.-]*://`)
+	// A percent sign with the escape that it starts, if any.
+	percentPattern = regexp.MustCompile(`%(?:[[:xdigit:]]{2})?`)
+
+	urlCleaner = strings.NewReplacer("&amp;", "&", " ", "%20", "\n", "", "\r", "", "\t", "")
+)
+
+// NormalizeURL returns the http or https form of a feed address as a user types it or an OPML file holds it.
+func NormalizeURL(address string) (string, error) {
+	address = strings.TrimSpace(address)
+	defaultScheme := "https://"
+	if appScheme := appSchemePattern.FindString(address); appScheme != "" {
+		address, defaultScheme = address[len(appScheme):], "http://"
+	}
+	if !anySchemePattern.MatchString(address) {
+		// Without this check a single word, a mail address or "mailto:" would pass as a host.
+		host, _, _ := strings.Cut(address, "/")
+		if !strings.Contains(host, ".") || strings.Contains(host, "@") {
+			return "", ErrInvalidURL
+		}
+		address = defaultScheme + address
+	}
+
+	feedURL, _, _ := strings.Cut(ResolveURL(address, nil), "#")
+	if feedURL == "" {
+		return "", ErrInvalidURL
+	}
+	return feedURL, nil
+}
+
+// ResolveURL returns reference as an absolute http or https URL, or "" when it is none. baseURL can be nil.
+func ResolveURL(reference string, baseURL *url.URL) string {
+	reference = urlCleaner.Replace(toStorableText(strings.TrimSpace(reference)))
+	if reference == "" || len(reference) > maxURLBytes {
+		return ""
+	}
+	reference = percentPattern.ReplaceAllStringFunc(reference, escapeLonePercent)
+
+	resolvedURL, err := url.Parse(reference)
+	if err != nil {
+		return ""
+	}
+	if baseURL != nil && !resolvedURL.IsAbs() {
+		resolvedURL = baseURL.ResolveReference(resolvedURL)
+	}
+	if (resolvedURL.Scheme != "http" && resolvedURL.Scheme != "https") || resolvedURL.Hostname() == "" {
+		return ""
+	}
+	return resolvedURL.String()
+}
+
+func escapeLonePercent(match string) string {
+	if match == "%" {
+		return "%25"
+	}
+	return match
+}
+
+func getFileName(absoluteURL string) string {
+	parsedURL, err := url.Parse(absoluteURL)
+	if err != nil {
+		return ""
+	}
+	return path.Base(parsedURL.Path)
+}

@@ -1,0 +1,109 @@
+// Package richtext turns the HTML or plain text of a publisher into blocks of styled text.
+// The result holds no markup, so a client draws it without an HTML parser or a sanitizer.
+package richtext
+
+import (
+	"regexp"
+	"strings"
+
+	"golang.org/x/net/html"
+	"golang.org/x/net/html/atom"
+)
+
+// BlockKind says how a Block is drawn.
+type BlockKind string
+
+// The kinds of block.
+const (
+	Paragraph BlockKind = "paragraph"
+	Heading   BlockKind = "heading"
+	ListItem  BlockKind = "listItem"
+)
+
+// Block is a run of text that starts on a new line. It has at least one span.
+type Block struct {
+	Kind  BlockKind
+	Spans []Span
+}
+
+// Span is text in one style. Text can contain "\n".
+type Span struct {
+	Text string
+	Style
+}
+
+// Style is the appearance of a Span. URL is empty, or has the scheme http, https or mailto.
+type Style struct {
+	URL      string
+	IsBold   bool
+	IsItalic bool
+}
+
+var (
+	layoutTagPattern  = regexp.MustCompile(`<(?i:p|br|div|li|h[1-6]|tr)[\s/>]`)
+	escapedTagPattern = regexp.MustCompile(`&lt;/?(?i:p|br|a|div|li)(?:&gt;|[\s/])`)
+)
+
+// Parse returns the blocks of source, with its bare web addresses as links.
+func Parse(source string) []Block {
+	blocks := parseBlocks(source, len(source))
+	for index := range blocks {
+		blocks[index].Spans = linkBareURLs(blocks[index].Spans)
+	}
+	return blocks
+}
+
+// parseBlocks stops after the first token that brings the text over maxTextBytes.
+func parseBlocks(source string, maxTextBytes int) []Block {
+	// Some publishers escape their HTML and then wrap it in CDATA as well.
+	if !strings.Contains(source, "<") && escapedTagPattern.MatchString(source) {
+		source = html.UnescapeString(source)
+	}
+
+	builder := blockBuilder{kind: Paragraph, keepsLineBreaks: !layoutTagPattern.MatchString(source)}
+	tokenizer := html.NewTokenizer(strings.NewReader(source))
+	for builder.textByteCount <= maxTextBytes {
+		tokenType := tokenizer.Next()
+		if tokenType == html.ErrorToken {
+			break
+		}
+		applyToken(&builder, tokenizer, tokenType)
+	}
+	builder.endBlock()
+	return builder.blocks
+}
+
+func applyToken(builder *blockBuilder, tokenizer *html.Tokenizer, tokenType html.TokenType) {
+	if tokenType == html.TextToken {
+		builder.addText(tokenizer.Text())
+		return
+	}
+
+	name, _ := tokenizer.TagName()
+	isOpening := tokenType == html.StartTagToken
+	switch atom.Lookup(name) {
+	case atom.Br:
+		builder.addLineBreak()
+	case atom.P, atom.Div, atom.Blockquote, atom.Pre, atom.Tr, atom.Hr, atom.Dt, atom.Dd, atom.Section, atom.Figure:
+		builder.endBlock()
+	case atom.H1, atom.H2, atom.H3, atom.H4, atom.H5, atom.H6:
+		builder.setKind(Heading, isOpening)
+	case atom.Li:
+		builder.setKind(ListItem, isOpening)
+	case atom.Ul, atom.Ol:
+		builder.setKind(Paragraph, isOpening)
+	case atom.Td, atom.Th:
+		builder.addText([]byte(" "))
+	case atom.B, atom.Strong:
+		builder.style.IsBold = isOpening
+	case atom.I, atom.Em:
+		builder.style.IsItalic = isOpening
+	case atom.A:
+		builder.style.URL = readLinkTarget(tokenizer)
+	case atom.Script, atom.Style, atom.Iframe, atom.Noscript, atom.Noembed, atom.Noframes, atom.Title:
+		// The tokenizer returns the whole content of these elements as the next token.
+		if tokenType != html.EndTagToken {
+			tokenizer.Next()
+		}
+	}
+}
