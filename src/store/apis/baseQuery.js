@@ -15,7 +15,7 @@ import { selectIsNetworkAllowed } from '../runtime'
 const DEFAULT_TIMEOUT_MS = 15_000
 
 // No other route receives the token, so the server cannot link browsing or crashes to an account.
-const AUTHENTICATED_PATHS = ['/account', '/auth/session', '/sync']
+const AUTHENTICATED_PATHS = ['/account', '/auth/session', '/auth/session/renew', '/sync']
 
 const sendRequest = fetchBaseQuery()
 
