@@ -1,1 +1,3 @@
-export function startFollowsListeners() {}
+export { followShow, refreshFollowedShows, toggleFollow } from './followActions'
+export { selectFollowedShowIds, selectIsFollowing, selectLatestEpisodes } from './followSelectors'
+export { startFollowsListeners } from './followsListeners'

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+
+import { LATEST_EPISODES_KEY, selectEpisodes, selectList, selectShows } from '../podcasts'
+import { selectRecord, selectRecords } from '../records'
+
+const keepEqualList = { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+
+export const selectFollows = (state) => selectRecords(state, 'follows')
+
+export const selectIsFollowing = (state, showId) =>
+  selectRecord(state, 'follows', showId) !== undefined
+
+// Code unit order, because localeCompare calls into Java for each comparison on Android.
+const compareText = (a, b) => Number(a > b) - Number(a < b)
+
+// Sorts after every title.
+const UNKNOWN_SHOW_SORT_KEY = '\uffff'
+
+const getSortKey = (show) => show?.title.normalize('NFD').toLowerCase() ?? UNKNOWN_SHOW_SORT_KEY
+
+/** Sorted by title. Shows that have not loaded yet come last. */
+export const selectFollowedShowIds = createSelector(
+  [selectFollows, selectShows],
+  (follows, shows) =>
+    follows
+      .map(({ showId }) => ({ showId, sortKey: getSortKey(shows[showId]) }))
+      .sort((a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.showId, b.showId))
+      .map(({ showId }) => showId),
+  keepEqualList
+)
+
+/** The latest episodes of the followed shows, newest first. */
+export const selectLatestEpisodes = createSelector(
+  [(state) => selectList(state, LATEST_EPISODES_KEY), selectEpisodes, selectFollows],
+  (list, episodes, follows) => {
+    const followedShowIds = new Set(follows.map((follow) => follow.showId))
+    return (list?.ids ?? [])
+      .map((episodeId) => episodes[episodeId])
+      .filter((episode) => followedShowIds.has(episode?.showId))
+  },
+  keepEqualList
+)
