@@ -1,0 +1,56 @@
+// Package config reads settings from environment variables. Each feature declares its own.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+
+	"kilocycle.app/server/internal/database"
+	"kilocycle.app/server/internal/httpapi"
+)
+
+// Config holds the settings of the serve command.
+type Config struct {
+	ListenAddress string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL     url.URL    `env:"PUBLIC_URL,notEmpty"`
+	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
+	Database database.Config
+	HTTP     httpapi.Config
+}
+
+// Validate reports every invalid setting.
+func (config Config) Validate() error {
+	return errors.Join(
+		validatePublicURL(config.PublicURL),
+		config.Database.Validate(),
+		config.HTTP.Validate(),
+	)
+}
+
+// Parse reads a settings struct from the environment and calls its Validate method, if it has one.
+func Parse[Settings any]() (Settings, error) {
+	settings, err := env.ParseAs[Settings]()
+	if validator, hasValidator := any(settings).(interface{ Validate() error }); hasValidator && err == nil {
+		err = validator.Validate()
+	}
+	if err != nil {
+		return settings, fmt.Errorf("invalid settings: %w", err)
+	}
+	return settings, nil
+}
+
+// validatePublicURL refuses a path because the association files must be at the root of the host.
+func validatePublicURL(publicURL url.URL) error {
+	origin := url.URL{Scheme: publicURL.Scheme, Host: publicURL.Host}
+	isHTTP := origin.Scheme == "http" || origin.Scheme == "https"
+	if !isHTTP || origin.Host == "" || strings.TrimSuffix(publicURL.String(), "/") != origin.String() {
+		return fmt.Errorf("PUBLIC_URL=%q must be an http or https origin without a path", publicURL.Redacted())
+	}
+	return nil
+}

@@ -1,0 +1,71 @@
+// Package httpapi serves the operations of api/openapi.yaml and the pages that links open.
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"gorm.io/gorm"
+
+	"kilocycle.app/server/api"
+	"kilocycle.app/server/internal/httpapi/apigen"
+)
+
+const (
+	maxBodyBytes   = 2 << 20
+	maxHeaderBytes = 8 << 10
+	readTimeout    = time.Minute
+	writeTimeout   = 2 * time.Minute
+	idleTimeout    = 2 * time.Minute
+)
+
+// Services holds what the handlers call.
+type Services struct {
+	DB     *gorm.DB
+	Logger *slog.Logger
+}
+
+// handlers implements apigen.StrictServerInterface with one embedded struct per feature.
+type handlers struct {
+	healthHandlers
+	pendingHandlers
+}
+
+// pendingHandlers supplies the operations whose feature has no handlers yet.
+type pendingHandlers struct{ apigen.StrictServerInterface }
+
+func newHandlers(services Services) handlers {
+	return handlers{
+		healthHandlers: healthHandlers{db: services.DB},
+	}
+}
+
+// NewApp returns the Fiber application with its middleware and routes.
+func NewApp(config Config, services Services) (*fiber.App, error) {
+	document, err := api.LoadDocument()
+	if err != nil {
+		return nil, err
+	}
+	operations := indexOperations(document)
+
+	app := fiber.New(fiber.Config{
+		BodyLimit:      maxBodyBytes,
+		ReadBufferSize: maxHeaderBytes,
+		ReadTimeout:    readTimeout,
+		WriteTimeout:   writeTimeout,
+		IdleTimeout:    idleTimeout,
+		ErrorHandler:   newErrorHandler(services.Logger),
+		// Without Immutable, request strings alias a buffer that the next request reuses.
+		Immutable:          true,
+		TrustProxy:         true,
+		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: config.formatTrustedProxies()},
+		ProxyHeader:        fiber.HeaderXForwardedFor,
+		EnableIPValidation: true,
+	})
+	useCommonMiddleware(app, config, services.Logger)
+	apigen.RegisterHandlersWithOptions(app, apigen.NewStrictHandler(newHandlers(services), nil), apigen.FiberServerOptions{
+		HandlerMiddlewares: []apigen.HandlerMiddlewareFunc{operations.applyTimeout, operations.validateRequest},
+	})
+	return app, nil
+}
