@@ -1,0 +1,15 @@
+/** Equivalent to Map.groupBy, which Node 20 lacks. */
+export function groupBy(items, getKey) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = getKey(item)
+    if (groups.has(key)) groups.get(key).push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}
+
+/** Returns the first item with the highest score, or undefined when `items` is empty. */
+export function findMaxBy(items, getScore) {
+  return items.reduce((best, item) => (getScore(item) > getScore(best) ? item : best), items[0])
+}
