@@ -11,7 +11,7 @@ const CITY_COUNTS_BY_COUNTRY = {
   AE: 1, AR: 1, AT: 0, AU: 3, BB: 0, BR: 3, CA: 3, CH: 1, CL: 0, CN: 1, CO: 1, CR: 0, CU: 0, CZ: 0,
   DE: 4, DK: 0, EG: 1, ES: 2, FI: 0, FJ: 0, FR: 3, GB: 4, GH: 0, GR: 1, ID: 0, IE: 1, IN: 2, IS: 0,
   IT: 2, JM: 0, JO: 0, JP: 2, KE: 0, KR: 1, LB: 0, MA: 1, MX: 2, NG: 1, NL: 1, NO: 1, NZ: 1, PE: 0,
-  PH: 0, PL: 2, PT: 1, SE: 1, SG: 0, SN: 0, TH: 0, TR: 1, TT: 0, UA: 1, US: 14, VN: 0, ZA: 2
+  PH: 0, PL: 2, PT: 1, SE: 1, SG: 0, SN: 0, TH: 0, TR: 1, TT: 0, UA: 1, US: 18, VN: 0, ZA: 2
 }
 
 // prettier-ignore

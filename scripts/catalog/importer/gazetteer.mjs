@@ -20,13 +20,10 @@ const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLQ', 'PPLW', 'PPLH', 'PPLCH']
 const DISTRICT_RADIUS_KM = 6
 const DISTRICT_POPULATION_RATIO = 5
 // Districts that are too large for that rule.
-const EXCLUDED_NAMES = new Set([
-  'Brooklyn',
-  'City of London',
-  'Manhattan US-NY',
-  'Queens',
-  'The Bronx'
-])
+const EXCLUDED_NAMES = new Set(['Brooklyn', 'City of London', 'Manhattan', 'Queens', 'The Bronx'])
+const MIN_METROPOLIS_POPULATION = 500_000
+// A small capital still outweighs the villages around it.
+const MIN_CAPITAL_WEIGHT = 20_000
 
 /**
  * @typedef {object} City
@@ -57,7 +54,7 @@ export function createGazetteer(cities) {
   /** Returns the city of the country that a resident at `position` would name, or null. */
   function findCityAt(position, countryCode) {
     const getInfluence = (city) =>
-      Math.max(city.population, city.isCapital ? 20_000 : 0) /
+      Math.max(city.population, city.isCapital ? MIN_CAPITAL_WEIGHT : 0) /
       (getDistanceKm(position, city) + CITY_CENTER_RADIUS_KM) ** 2
 
     const nearbyCities = around(
@@ -81,35 +78,18 @@ export function createGazetteer(cities) {
 function isDistrictOf(district, city) {
   return (
     !district.isCapital &&
-    city.population >= Math.max(500_000, district.population * DISTRICT_POPULATION_RATIO) &&
+    city.population >=
+      Math.max(MIN_METROPOLIS_POPULATION, district.population * DISTRICT_POPULATION_RATIO) &&
     getDistanceKm(district, city) <= DISTRICT_RADIUS_KM
   )
 }
 
 function parseCity(line) {
-  const [
-    ,
-    name,
-    ,
-    alternateNames,
-    lat,
-    lon,
-    ,
-    featureCode,
-    countryCode,
-    ,
-    admin1Code,
-    ,
-    ,
-    ,
-    population
-  ] = line.split('\t')
-  if (
-    EXCLUDED_FEATURE_CODES.has(featureCode) ||
-    EXCLUDED_NAMES.has(name) ||
-    EXCLUDED_NAMES.has(`${name} ${countryCode}-${admin1Code}`)
-  )
-    return []
+  const [, name, , alternateNames, lat, lon, , featureCode, countryCode, , , , , , population] =
+    line.split('\t')
+  const isLargeDistrict =
+    EXCLUDED_NAMES.has(name) && Number(population) >= MIN_METROPOLIS_POPULATION
+  if (EXCLUDED_FEATURE_CODES.has(featureCode) || isLargeDistrict) return []
 
   return {
     name: name.split(' - ')[0],

@@ -7,9 +7,12 @@ import { findPhrases } from './phrases.mjs'
 const MAX_GENRE_COUNT = 3
 const MAX_KEYWORD_WORD_COUNT = 4
 const NAME_WEIGHT = 3
-const MIN_RELATIVE_WEIGHT = 0.5
-const ECLECTIC_GENRE_COUNT = 8
-const ECLECTIC_MAX_SHARE = 0.2
+const MIN_GENRE_SHARE = 0.18
+const MIN_ECLECTIC_GENRE_COUNT = 8
+
+// A pop station with an hourly bulletin is not what somebody who browses News expects.
+const MAINSTREAM_GENRE_IDS = ['pop', 'hits', 'rock', 'dance']
+const SPECIALIST_GENRE_IDS = ['news', 'talk', 'classical', 'jazz', 'country']
 
 // Broad genres come first and win ties, so one niche tag does not make a pop station a jazz station.
 const KEYWORDS_BY_GENRE = createRequire(import.meta.url)('./genreKeywords.json')
@@ -30,7 +33,7 @@ const HAN_KEYWORD = new RegExp(
 const TAG_ONLY_KEYWORDS = new Set([
   'alternativa', 'alternativo', 'americana', 'axe', 'banda', 'business', 'club', 'cultura', 'drone',
   'goa', 'groove', 'industrial', 'jungle', 'latina', 'mexicana', 'nature', 'noel', 'party', 'swing',
-  'tropical', 'urban', 'urbano', 'variety'
+  'tropical', 'urban', 'urbano'
 ])
 
 export function getGenreKeywords(genreId) {
@@ -39,6 +42,24 @@ export function getGenreKeywords(genreId) {
 
 /** Returns up to three genre ids for a station's name and tags, the best supported first. */
 export function classifyGenres(name, tags) {
+  const weights = weighGenres(name, tags)
+  const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0)
+  const getShare = (genreId) => weights.get(genreId) / totalWeight
+
+  const [primaryId, ...otherIds] = GENRE_IDS.filter((genreId) => weights.has(genreId)).sort(
+    (left, right) => weights.get(right) - weights.get(left)
+  )
+  if (!primaryId) return []
+  if (weights.size >= MIN_ECLECTIC_GENRE_COUNT && getShare(primaryId) < MIN_GENRE_SHARE)
+    return ['eclectic']
+
+  const secondaryIds = otherIds.filter(
+    (genreId) => getShare(genreId) >= MIN_GENRE_SHARE && !isIncidentalGenre(genreId, primaryId)
+  )
+  return [primaryId, ...secondaryIds].slice(0, MAX_GENRE_COUNT)
+}
+
+function weighGenres(name, tags) {
   const weights = new Map()
   const addWeight = (genreId, weight) => weights.set(genreId, (weights.get(genreId) ?? 0) + weight)
 
@@ -49,19 +70,13 @@ export function classifyGenres(name, tags) {
     const matches = findKeywords(tag)
     for (const { value } of matches) addWeight(value, 1 / matches.length)
   }
+  return weights
+}
 
-  const maxWeight = Math.max(...weights.values())
-  const genreIds = GENRE_IDS.filter(
-    (genreId) => weights.get(genreId) >= maxWeight * MIN_RELATIVE_WEIGHT
-  ).sort((left, right) => weights.get(right) - weights.get(left))
-
-  const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0)
-  const isEclectic =
-    nameMatches.length === 0 &&
-    weights.size >= ECLECTIC_GENRE_COUNT &&
-    maxWeight / totalWeight < ECLECTIC_MAX_SHARE
-
-  return [...new Set(isEclectic ? ['eclectic', ...genreIds] : genreIds)].slice(0, MAX_GENRE_COUNT)
+function isIncidentalGenre(genreId, primaryId) {
+  // Contributors also write "classical" for "conventional".
+  if (genreId === 'classical' && primaryId === 'news') return true
+  return MAINSTREAM_GENRE_IDS.includes(primaryId) && SPECIALIST_GENRE_IDS.includes(genreId)
 }
 
 function findKeywords(text) {

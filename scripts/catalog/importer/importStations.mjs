@@ -1,6 +1,8 @@
 import { groupDuplicateListings } from './duplicates.mjs'
 import { parseListing } from './listings.mjs'
 import { createLocator } from './locations.mjs'
+import { removeGenericLogos, restoreChannelNames } from './networks.mjs'
+import { createScorer } from './scoring.mjs'
 import { selectCandidates } from './selection.mjs'
 import { mergeListings } from './stations.mjs'
 
@@ -18,19 +20,25 @@ export function importStations(
   { gazetteer, maxCount = MAX_STATION_COUNT, onProgress = () => {} }
 ) {
   onProgress(`Cleaning ${rows.length} rows`)
-  const listings = []
+  const parsedListings = []
   const skipCounts = {}
   for (const { listing, skipReason } of rows.map(parseListing)) {
-    if (listing) listings.push(listing)
+    if (listing) parsedListings.push(listing)
     else skipCounts[skipReason] = (skipCounts[skipReason] ?? 0) + 1
   }
+
+  const listings = removeGenericLogos(restoreChannelNames(parsedListings))
 
   onProgress(`Merging duplicates among ${listings.length} listings`)
   const groups = groupDuplicateListings(listings)
 
   onProgress(`Finding the cities and genres of ${groups.length} stations`)
-  const locateListing = createLocator(gazetteer, listings)
-  const candidates = groups.map((group) => mergeListings(group, locateListing))
+  const locateStation = createLocator(gazetteer, listings)
+  const scoreStation = createScorer(listings)
+  const candidates = groups.map((group) => {
+    const station = mergeListings(group, locateStation(group))
+    return { station, score: scoreStation(station, group) }
+  })
 
   const selected = selectCandidates(candidates, maxCount)
   const maxScore = selected[0]?.score || 1

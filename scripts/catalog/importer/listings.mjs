@@ -11,6 +11,9 @@ const TELEVISION = /\b(?:tv|television|video)\b|tv\b|电视|電視/i
 const UNSUPPORTED_CODEC = /OGG|FLAC/i
 const GEO_RESTRICTION = /geo[- ]?(?:block|restrict|lock|fenc)|\b(?:UK|US|USA)[- ]only\b/i
 
+// Contributors in these regions write the tag "country" for a national station.
+const NATIONAL_TAG_REGIONS = ['Africa', 'Asia', 'Middle East']
+
 const optionalText = z
   .string()
   .nullish()
@@ -53,14 +56,14 @@ export function parseListing(rawRow) {
 
   const countryCode = row.countrycode.trim().toUpperCase()
   const region = getRegion(countryCode)
-  const name = cleanStationName(row.name)
+  const names = cleanStationName(row.name)
   const streamUrl = cleanUrl(row.url)
 
   if (!row.lastcheckok || row.ssl_error) return { skipReason: 'broken stream' }
   if (isVideo(row)) return { skipReason: 'video' }
   if (UNSUPPORTED_CODEC.test(row.codec)) return { skipReason: 'unsupported codec' }
   if (!region) return { skipReason: 'no country' }
-  if (!name) return { skipReason: 'unreadable name' }
+  if (!names) return { skipReason: 'unreadable name' }
   if (!streamUrl) return { skipReason: 'private or token URL' }
 
   const streamUrls = [streamUrl, cleanUrl(row.url_resolved) ?? streamUrl]
@@ -68,14 +71,14 @@ export function parseListing(rawRow) {
   return {
     listing: {
       id: row.stationuuid,
-      name,
+      ...names,
       rawName: row.name,
       isSpam: isSpamName(row.name),
       countryCode,
       region,
       state: row.state.trim(),
       position: getPosition(row),
-      tags: row.tags.split(','),
+      tags: parseTags(row.tags, region),
       streamUrl,
       streamKeys: streamUrls.map(getStreamKey),
       siteName: getSiteName(row.homepage),
@@ -94,6 +97,11 @@ function isVideo({ codec, name, tags, url }) {
     VIDEO_RESOLUTION.test(name) ||
     (isCodecUnknown && TELEVISION.test(`${name} ${tags} ${url}`))
   )
+}
+
+function parseTags(text, region) {
+  const tags = text.split(',')
+  return NATIONAL_TAG_REGIONS.includes(region) ? tags.filter((tag) => tag !== 'country') : tags
 }
 
 function getPosition({ geo_lat: lat, geo_long: lon }) {
