@@ -6,6 +6,7 @@ import brief, { briefPersistence } from './brief'
 import crashes, { crashesPersistence } from './crashes'
 import downloads, { downloadsPersistence } from './downloads'
 import history, { historyPersistence } from './history'
+import opml from './opml'
 import player, { playerPersistence } from './player'
 import podcasts, { podcastsPersistence } from './podcasts'
 import records, { recordsPersistence } from './records'
@@ -22,6 +23,7 @@ const reducers = {
   crashes,
   downloads,
   history,
+  opml,
   player,
   podcasts,
   records,
