@@ -43,7 +43,7 @@ function computeFoldedLayout({ width, height, fold }) {
   if (Math.min(panes.receiverLength, listLength) < MIN_PANE_LENGTH) return null
 
   if (isVertical) return { mode: 'sideBySide', ...panes }
-  if (fold.isHalfOpened) return { mode: 'tabletop', ...panes }
+  if (fold.isSeparating) return { mode: 'tabletop', ...panes }
   // A flip phone that is fully open is an ordinary phone.
   return width >= MIN_SPLIT_WIDTH ? { mode: 'stacked', ...panes } : null
 }

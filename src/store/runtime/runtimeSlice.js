@@ -16,6 +16,9 @@ const runtimeSlice = createSlice({
       state.isForeground = isForeground
       state.network = network
     },
+    appStopped(state) {
+      state.isStarted = false
+    },
     appForegrounded(state) {
       state.isForeground = true
     },
@@ -28,7 +31,8 @@ const runtimeSlice = createSlice({
   }
 })
 
-export const { appStarted, appForegrounded, appBackgrounded, networkChanged } = runtimeSlice.actions
+export const { appStarted, appStopped, appForegrounded, appBackgrounded, networkChanged } =
+  runtimeSlice.actions
 
 /** Payload: the URL that launched the app, or that was opened while it ran. */
 export const linkReceived = createAction('runtime/linkReceived')
