@@ -6,6 +6,8 @@ import TrackPlayer, {
 
 import { createEmitter } from '../tools/createEmitter'
 
+import { createAudioLevel } from './audioLevel'
+import { createBackgroundTask } from './backgroundTask'
 import { subscribeToSessionEvents, subscribeToSourceEvents } from './trackPlayerEvents'
 
 /**
@@ -75,7 +77,9 @@ const CAPABILITIES_BY_CONTROL = {
  *
  * @returns {AudioPlayer}
  */
-export function createAudioPlayer({ audioLevel, backgroundTask }) {
+export function createAudioPlayer() {
+  const audioLevel = createAudioLevel()
+  const backgroundTask = createBackgroundTask()
   const sourceEvents = createEmitter()
   const sessionEvents = createEmitter()
 
@@ -89,6 +93,7 @@ export function createAudioPlayer({ audioLevel, backgroundTask }) {
   let volume = 1
   let requestedSource = null
   let loadedSource = null
+  let pendingSeekCount = 0
 
   function enqueueCommand(command) {
     const source = requestedSource
@@ -140,7 +145,19 @@ export function createAudioPlayer({ audioLevel, backgroundTask }) {
     loadedSource = null
   }
 
-  subscribeToSourceEvents((event) => loadedSource && sourceEvents.emit(event))
+  function seekTo(positionSec) {
+    // iOS would apply the position to the next source that loads.
+    if (!requestedSource) return
+
+    pendingSeekCount += 1
+    enqueueCommand(() => TrackPlayer.seekTo(positionSec))
+    commandQueue = commandQueue.then(() => (pendingSeekCount -= 1))
+  }
+
+  subscribeToSourceEvents((event) => {
+    const isStale = !loadedSource || (event.type === 'progress' && pendingSeekCount > 0)
+    if (!isStale) sourceEvents.emit(event)
+  })
   subscribeToSessionEvents(sessionEvents.emit)
   // Setting up at launch lets a headset or a car send a command before the first playback.
   enqueueCommand(() => {})
@@ -165,7 +182,7 @@ export function createAudioPlayer({ audioLevel, backgroundTask }) {
         return TrackPlayer.reset()
       })
     },
-    seekTo: (positionSec) => enqueueCommand(() => TrackPlayer.seekTo(positionSec)),
+    seekTo,
     setRate: (rate) => enqueueCommand(() => TrackPlayer.setRate(rate)),
     setVolume(nextVolume) {
       volume = nextVolume

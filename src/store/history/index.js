@@ -1,7 +1,4 @@
-export default function historyReducer(state = {}) {
-  return state
-}
-
-export const historyPersistence = {}
+export { default } from './historySlice'
+export * from './historySlice'
 
 export function startHistoryListeners() {}

@@ -1,7 +1,20 @@
-export default function playerReducer(state = {}) {
-  return state
-}
-
-export const playerPersistence = {}
-
-export function startPlayerListeners() {}
+export { playItem } from './actions/playItem'
+export * from './actions/seekActions'
+export * from './actions/sleepTimerActions'
+export * from './actions/transportActions'
+export { startPlayerListeners } from './listeners'
+export { selectNowPlaying } from './nowPlaying'
+export { ERROR_KEYS } from './playbackErrors'
+export {
+  default,
+  playerPersistence,
+  selectCurrentEpisodeId,
+  selectCurrentItem,
+  selectDurationSec,
+  selectIsPlaybackIntended,
+  selectPlayerErrorKey,
+  selectPlayerStatus,
+  selectPositionSec,
+  selectSleepTimer,
+  selectSongTitle
+} from './playerSlice'

@@ -1,1 +1,3 @@
+export * from './positions'
+
 export function startPositionsListeners() {}

@@ -1,1 +1,3 @@
-export function startPresetsListeners() {}
+export { exportPresets, importPresets } from './presetFiles'
+export { movePreset, selectIsPreset, selectPresetStationIds, togglePreset } from './presets'
+export { startPresetsListeners } from './presetsListeners'

@@ -1,7 +1,11 @@
-export default function stationsReducer(state = {}) {
-  return state
-}
-
-export const stationsPersistence = {}
-
-export function startStationsListeners() {}
+export * from './catalogActions'
+export * from './customStations'
+export { startStationsListeners } from './stationsListeners'
+export {
+  default,
+  selectCatalogStatus,
+  selectKnownStation,
+  selectLastStationId,
+  selectRemovedStation,
+  stationsPersistence
+} from './stationsSlice'

@@ -1,7 +1,4 @@
-export default function upNextReducer(state = {}) {
-  return state
-}
-
-export const upNextPersistence = {}
+export { default } from './upNextSlice'
+export * from './upNextSlice'
 
 export function startUpNextListeners() {}
