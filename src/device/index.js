@@ -1,11 +1,15 @@
 import { createAppState } from './appState'
+import { createAudioLevel } from './audioLevel'
 import { createAudioPlayer } from './audioPlayer'
 import { createAudioRoute } from './audioRoute'
+import { createBackgroundTask } from './backgroundTask'
 import { createCarDisplay } from './carDisplay'
 import { createDocuments } from './documents'
+import { createErrorMonitor } from './errorMonitor'
 import { createFoldPosture } from './foldPosture'
 import { createHaptics } from './haptics'
 import { createHardwareKeyboard } from './hardwareKeyboard'
+import { createIdentityProvider } from './identityProvider'
 import { createLinking } from './linking'
 import { createLocale } from './locale'
 import { createLocationProvider } from './locationProvider'
@@ -20,18 +24,23 @@ import { createVoiceAssistant } from './voiceAssistant'
 import { createWidgetHost } from './widgetHost'
 
 /** The phone's capabilities. Each member's contract is the typedef in its file. */
-export function createNativeDevice(config) {
+export function createNativeDevice() {
   const storage = createStorage()
 
   return {
     appState: createAppState(),
-    audioPlayer: createAudioPlayer(config),
+    audioPlayer: createAudioPlayer({
+      audioLevel: createAudioLevel(),
+      backgroundTask: createBackgroundTask()
+    }),
     audioRoute: createAudioRoute(),
     carDisplay: createCarDisplay(),
     documents: createDocuments(),
+    errorMonitor: createErrorMonitor(),
     foldPosture: createFoldPosture(),
     haptics: createHaptics(),
     hardwareKeyboard: createHardwareKeyboard(),
+    identityProvider: createIdentityProvider(),
     linking: createLinking(),
     locale: createLocale(),
     locationProvider: createLocationProvider(storage),

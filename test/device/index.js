@@ -3,9 +3,11 @@ import { createFakeAudioPlayer } from './audioPlayer'
 import { createFakeAudioRoute } from './audioRoute'
 import { createFakeCarDisplay } from './carDisplay'
 import { createFakeDocuments } from './documents'
+import { createFakeErrorMonitor } from './errorMonitor'
 import { createFakeFoldPosture } from './foldPosture'
 import { createFakeHaptics } from './haptics'
 import { createFakeHardwareKeyboard } from './hardwareKeyboard'
+import { createFakeIdentityProvider } from './identityProvider'
 import { createFakeLinking } from './linking'
 import { createFakeLocationProvider } from './locationProvider'
 import { createFakeNetworkMonitor } from './networkMonitor'
@@ -25,9 +27,11 @@ export function createFakeDevice(overrides) {
     audioRoute: createFakeAudioRoute(),
     carDisplay: createFakeCarDisplay(),
     documents: createFakeDocuments(),
+    errorMonitor: createFakeErrorMonitor(),
     foldPosture: createFakeFoldPosture(),
     haptics: createFakeHaptics(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
+    identityProvider: createFakeIdentityProvider(),
     linking: createFakeLinking(),
     locale: { getCountryCode: () => 'GB' },
     locationProvider: createFakeLocationProvider(),

@@ -1,9 +1,12 @@
 import { createPreviewAppState } from './appState'
+import { createPreviewAudioPlayer } from './audioPlayer'
 import { createPreviewAudioRoute } from './audioRoute'
 import { createPreviewCarDisplay } from './carDisplay'
 import { createPreviewDocuments } from './documents'
+import { createPreviewErrorMonitor } from './errorMonitor'
 import { createPreviewFoldPosture } from './foldPosture'
 import { createPreviewHardwareKeyboard } from './hardwareKeyboard'
+import { createPreviewIdentityProvider } from './identityProvider'
 import { createPreviewLinking } from './linking'
 import { createPreviewLocationProvider } from './locationProvider'
 import { createPreviewNetworkMonitor } from './networkMonitor'
@@ -11,6 +14,7 @@ import { createPreviewPlateRenderer } from './plateRenderer'
 import { createPreviewSharing } from './sharing'
 import { createPreviewSpeechSynthesizer } from './speechSynthesizer'
 import { createPreviewStorage } from './storage'
+import { createPreviewStreamProbe } from './streamProbe'
 import { createPreviewVoiceAssistant } from './voiceAssistant'
 import { createPreviewWidgetHost } from './widgetHost'
 
@@ -18,12 +22,15 @@ import { createPreviewWidgetHost } from './widgetHost'
 export function createPreviewDevice(previewOptions) {
   return {
     appState: createPreviewAppState(),
+    audioPlayer: createPreviewAudioPlayer(previewOptions),
     audioRoute: createPreviewAudioRoute(),
     carDisplay: createPreviewCarDisplay(previewOptions),
     documents: createPreviewDocuments(),
+    errorMonitor: createPreviewErrorMonitor(),
     foldPosture: createPreviewFoldPosture(previewOptions),
     haptics: { playTick() {} },
     hardwareKeyboard: createPreviewHardwareKeyboard(),
+    identityProvider: createPreviewIdentityProvider(previewOptions),
     linking: createPreviewLinking(),
     locale: { getCountryCode: () => new Intl.Locale(navigator.language).maximize().region },
     locationProvider: createPreviewLocationProvider(),
@@ -33,6 +40,7 @@ export function createPreviewDevice(previewOptions) {
     sharing: createPreviewSharing(),
     speechSynthesizer: createPreviewSpeechSynthesizer(),
     storage: createPreviewStorage('storage'),
+    streamProbe: createPreviewStreamProbe(),
     voiceAssistant: createPreviewVoiceAssistant(previewOptions),
     widgetHost: createPreviewWidgetHost(previewOptions)
   }
