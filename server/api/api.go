@@ -4,6 +4,7 @@ package api
 import (
 	_ "embed"
 	"fmt"
+	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -18,4 +19,9 @@ func LoadDocument() (*openapi3.T, error) {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
 	return document, nil
+}
+
+// DescribeSchemaError replaces kin-openapi's message, which prints the whole schema and value.
+func DescribeSchemaError(err *openapi3.SchemaError) string {
+	return fmt.Sprintf("/%s: %s", strings.Join(err.JSONPointer(), "/"), err.Reason)
 }

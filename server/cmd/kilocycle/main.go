@@ -31,6 +31,7 @@ func newRootCommand() *cobra.Command {
 	command.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newCrashesCommand(),
 	)
 	return command
 }

@@ -7,21 +7,41 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
+	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/config"
+	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi"
 	"kilocycle.app/server/internal/jobs"
 	"kilocycle.app/server/internal/ratelimit"
+	"kilocycle.app/server/internal/usersync"
 )
 
 // buildServices constructs every feature and returns its routes and its background jobs.
-func buildServices(_ context.Context, settings config.Config, db *gorm.DB, logger *slog.Logger) (*fiber.App, *jobs.Registry, error) {
+func buildServices(ctx context.Context, settings config.Config, db *gorm.DB, logger *slog.Logger) (*fiber.App, *jobs.Registry, error) {
 	registry := jobs.NewRegistry()
 	limiter := ratelimit.New(db)
 	registry.AddCleanup(limiter.DeleteExpired)
 
+	authService, err := auth.NewService(ctx, settings.Auth, settings.PublicURL, db, logger)
+	if err != nil {
+		return nil, nil, err
+	}
+	authService.RegisterJobs(registry)
+
+	syncService, err := usersync.NewService(db)
+	if err != nil {
+		return nil, nil, err
+	}
+
+	crashService := crash.NewService(db)
+	registry.AddCleanup(crashService.DeleteExpired)
+
 	app, err := httpapi.NewApp(settings.HTTP, httpapi.Services{
-		DB:     db,
-		Logger: logger,
+		DB:      db,
+		Logger:  logger,
+		Auth:    authService,
+		Sync:    syncService,
+		Crashes: crashService,
 	})
 	return app, registry, err
 }

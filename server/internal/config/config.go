@@ -10,6 +10,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/database"
 	"kilocycle.app/server/internal/httpapi"
 )
@@ -22,6 +23,7 @@ type Config struct {
 
 	Database database.Config
 	HTTP     httpapi.Config
+	Auth     auth.Config
 }
 
 // Validate reports every invalid setting.
@@ -30,6 +32,7 @@ func (config Config) Validate() error {
 		validatePublicURL(config.PublicURL),
 		config.Database.Validate(),
 		config.HTTP.Validate(),
+		config.Auth.Validate(),
 	)
 }
 

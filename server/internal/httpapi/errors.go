@@ -10,8 +10,11 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/jackc/pgx/v5/pgconn"
 
+	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/httpapi/apigen"
+	"kilocycle.app/server/internal/identity"
 	"kilocycle.app/server/internal/ratelimit"
+	"kilocycle.app/server/internal/usersync"
 )
 
 // The error codes that any operation can return.
@@ -23,6 +26,23 @@ const (
 	codeInternal       = "internal"
 	codeUnavailable    = "unavailable"
 )
+
+// sentinelFailures maps the errors of the services to replies. The client receives the sentinel's
+// own message, without the causes that were wrapped with it.
+var sentinelFailures = []*apiError{
+	newAPIError(fiber.StatusBadRequest, "invalid_email", auth.ErrEmailInvalid),
+	newAPIError(fiber.StatusUnauthorized, "unauthorized", auth.ErrSessionInvalid),
+	newAPIError(fiber.StatusUnauthorized, "session_expired", auth.ErrSessionExpired),
+	newAPIError(fiber.StatusUnauthorized, "account_deleted", auth.ErrAccountDeleted),
+	newAPIError(fiber.StatusUnauthorized, "account_deleted", usersync.ErrAccountMissing),
+	newAPIError(fiber.StatusUnauthorized, "link_invalid", auth.ErrLinkInvalid),
+	newAPIError(fiber.StatusUnauthorized, "link_used", auth.ErrLinkUsed),
+	newAPIError(fiber.StatusUnauthorized, "link_expired", auth.ErrLinkExpired),
+	newAPIError(fiber.StatusUnauthorized, "invalid_id_token", identity.ErrInvalidToken),
+	newAPIError(fiber.StatusRequestEntityTooLarge, "too_many_records", usersync.ErrTooManyRecords),
+	newAPIError(fiber.StatusServiceUnavailable, "mail_unavailable", auth.ErrMailUnavailable),
+	newAPIError(fiber.StatusServiceUnavailable, "provider_unavailable", identity.ErrUnavailable),
+}
 
 // sqlStateInvalidText is PostgreSQL's character_not_in_repertoire.
 const sqlStateInvalidText = "22021"
@@ -49,6 +69,9 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		failure := classifyError(err)
 		if failure.status >= fiber.StatusInternalServerError {
 			logger.ErrorContext(c.Context(), "request failed", "method", c.Method(), "route", c.Route().Path, "error", err)
+		} else if errors.Is(err, identity.ErrInvalidToken) {
+			// The cause, such as a missing client ID, is usually the operator's to fix.
+			logger.WarnContext(c.Context(), "ID token refused", "route", c.Route().Path, "error", err)
 		}
 		if exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {
 			c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(exceeded.RetryAfter.Seconds())))
@@ -62,6 +85,11 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 func classifyError(err error) *apiError {
 	if failure, isAPIError := errors.AsType[*apiError](err); isAPIError {
 		return failure
+	}
+	for _, failure := range sentinelFailures {
+		if errors.Is(err, failure.err) {
+			return failure
+		}
 	}
 	if exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {
 		return newAPIError(fiber.StatusTooManyRequests, codeRateLimited, exceeded)

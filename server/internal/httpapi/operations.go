@@ -11,6 +11,8 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/adaptor"
+
+	"kilocycle.app/server/api"
 )
 
 // validatedBodyKey is where the generated strict handlers look for the validated body. Binding it
@@ -76,7 +78,7 @@ func (index operationIndex) validateRequest(c fiber.Ctx, next fiber.Handler) err
 		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 		KeepValidatedValue: true,
 	}
-	options.WithCustomSchemaErrorFunc(describeSchemaError)
+	options.WithCustomSchemaErrorFunc(api.DescribeSchemaError)
 
 	err = openapi3filter.ValidateRequest(c.Context(), &openapi3filter.RequestValidationInput{
 		Request:    request,
@@ -91,9 +93,4 @@ func (index operationIndex) validateRequest(c fiber.Ctx, next fiber.Handler) err
 		c.Locals(validatedBodyKey, body.ValidatedValue())
 	}
 	return next(c)
-}
-
-// describeSchemaError replaces kin-openapi's message, which prints the whole schema and value.
-func describeSchemaError(err *openapi3.SchemaError) string {
-	return fmt.Sprintf("/%s: %s", strings.Join(err.JSONPointer(), "/"), err.Reason)
 }

@@ -9,7 +9,10 @@ import (
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/api"
+	"kilocycle.app/server/internal/auth"
+	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi/apigen"
+	"kilocycle.app/server/internal/usersync"
 )
 
 const (
@@ -22,13 +25,19 @@ const (
 
 // Services holds what the handlers call.
 type Services struct {
-	DB     *gorm.DB
-	Logger *slog.Logger
+	DB      *gorm.DB
+	Logger  *slog.Logger
+	Auth    *auth.Service
+	Sync    *usersync.Service
+	Crashes *crash.Service
 }
 
 // handlers implements apigen.StrictServerInterface with one embedded struct per feature.
 type handlers struct {
 	healthHandlers
+	authHandlers
+	syncHandlers
+	crashHandlers
 	pendingHandlers
 }
 
@@ -38,6 +47,9 @@ type pendingHandlers struct{ apigen.StrictServerInterface }
 func newHandlers(services Services) handlers {
 	return handlers{
 		healthHandlers: healthHandlers{db: services.DB},
+		authHandlers:   authHandlers{service: services.Auth},
+		syncHandlers:   syncHandlers{service: services.Sync},
+		crashHandlers:  crashHandlers{service: services.Crashes},
 	}
 }
 
@@ -65,7 +77,11 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 	})
 	useCommonMiddleware(app, config, services.Logger)
 	apigen.RegisterHandlersWithOptions(app, apigen.NewStrictHandler(newHandlers(services), nil), apigen.FiberServerOptions{
-		HandlerMiddlewares: []apigen.HandlerMiddlewareFunc{operations.applyTimeout, operations.validateRequest},
+		HandlerMiddlewares: []apigen.HandlerMiddlewareFunc{
+			operations.applyTimeout,
+			newAuthenticator(operations, services.Auth),
+			operations.validateRequest,
+		},
 	})
 	return app, nil
 }
