@@ -99,14 +99,6 @@ export const shadows = {
   floating: '0 0 18px rgba(0, 0, 0, 0.65)'
 }
 
-export const plateColors = ['#1F5F5B', '#9C3B25', '#27406B', '#7A5A16', '#5B2F4F', '#3D5A2A']
-
-/** The background of an item without artwork. It depends only on `id`. */
-export function getPlateColor(id) {
-  const hash = [...id].reduce((sum, character) => (sum * 31 + character.codePointAt(0)) % 65521, 0)
-  return plateColors[hash % plateColors.length]
-}
-
 /** The `hitSlop` that extends a control of `size` points to the minimum touch size. */
 export function getHitSlop(size) {
   return Math.max(0, (MIN_TOUCH_SIZE - size) / 2)

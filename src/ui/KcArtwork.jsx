@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
-import { colors, getPlateColor, gradients } from '../styles'
+import { colors, gradients } from '../styles'
+import { getPlateColor } from '../tools/plateColors'
 
 import { KcGradient } from './KcGradient'
 import { KcIcon } from './KcIcon'

@@ -2,7 +2,8 @@ import { View } from 'react-native'
 
 import largePlateImage from '../../assets/images/plate-large.png'
 import smallPlateImage from '../../assets/images/plate-small.png'
-import { colors, getPlateColor } from '../styles'
+import { colors } from '../styles'
+import { getPlateColor } from '../tools/plateColors'
 
 import { KcIcon } from './KcIcon'
 import { KcRemoteImage } from './KcRemoteImage'

@@ -1,0 +1,105 @@
+import { DarkTheme, NavigationContainer, useNavigation } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, useState } from 'react'
+import { BackHandler, Platform } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { StackRoutesContext, useDevice, usePane } from '../screens/components'
+import { togglePlayback } from '../store/player'
+import { navigationHandled, selectNavigationRequest } from '../store/ui'
+import { colors } from '../styles'
+
+import { PaneLayout } from './PaneLayout'
+import { routes } from './routes'
+import { ScreenChrome } from './ScreenChrome'
+
+const Stack = createNativeStackNavigator()
+
+const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.panel } }
+
+export function AppNavigator() {
+  const [stackRoutes, setStackRoutes] = useState(null)
+  useSpaceKey()
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setStackRoutes((current) => current ?? [{ name: 'Receiver' }])}
+      onStateChange={(state) => setStackRoutes(state.routes)}
+    >
+      <StackRoutesContext value={stackRoutes ?? []}>
+        <PaneLayout>
+          <ScreenStack />
+          {stackRoutes ? <NavigationEffects routeCount={stackRoutes.length} /> : null}
+        </PaneLayout>
+      </StackRoutesContext>
+    </NavigationContainer>
+  )
+}
+
+function ScreenStack() {
+  const { hasReceiverPane } = usePane()
+
+  function getScreenOptions({ route, navigation }) {
+    const isPaneRoot = hasReceiverPane && navigation.getState().routes[1]?.key === route.key
+    return {
+      headerShown: false,
+      gestureEnabled: !isPaneRoot,
+      animation: isPaneRoot ? 'none' : 'default'
+    }
+  }
+
+  return (
+    <Stack.Navigator screenOptions={getScreenOptions}>
+      {routes.map(({ name, component, chrome }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          layout={({ children }) => <ScreenChrome chrome={chrome}>{children}</ScreenChrome>}
+        />
+      ))}
+    </Stack.Navigator>
+  )
+}
+
+function NavigationEffects({ routeCount }) {
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const { hasReceiverPane } = usePane()
+  const request = useSelector(selectNavigationRequest)
+
+  // Beside the receiver, the list pane is never empty.
+  useEffect(() => {
+    if (hasReceiverPane && routeCount === 1) navigation.navigate('Radio')
+  }, [navigation, hasReceiverPane, routeCount])
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !hasReceiverPane || routeCount !== 2) return
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp()
+      return true
+    })
+    return () => subscription.remove()
+  }, [hasReceiverPane, routeCount])
+
+  useEffect(() => {
+    if (!request) return
+    dispatch(navigationHandled())
+    navigation.navigate(request.name, request.params, { pop: true })
+  }, [dispatch, navigation, request])
+
+  return null
+}
+
+function useSpaceKey() {
+  const dispatch = useDispatch()
+  const { hardwareKeyboard } = useDevice()
+
+  useEffect(
+    () => hardwareKeyboard.subscribeToSpaceKey(() => dispatch(togglePlayback())),
+    [dispatch, hardwareKeyboard]
+  )
+}

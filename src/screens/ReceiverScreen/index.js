@@ -1,0 +1,2 @@
+export { default } from './ReceiverScreen'
+export { ReceiverPane } from './ReceiverPane'

@@ -1,0 +1,29 @@
+import { ErrorBoundary } from 'react-error-boundary'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { KcEmptyState } from '../../ui'
+
+/** Reports a render error and offers to draw the screens again. Playback is not affected. */
+export function RootErrorBoundary({ children }) {
+  return <ErrorBoundary FallbackComponent={RecoveryScreen}>{children}</ErrorBoundary>
+}
+
+function RecoveryScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation()
+
+  return (
+    <View className="flex-1 bg-panel">
+      <KcEmptyState
+        icon="fuse-alert"
+        title={t('general.crash.title')}
+        message={t('general.crash.message')}
+        action={{
+          title: t('general.crash.restart'),
+          icon: 'restart',
+          onPress: () => resetErrorBoundary()
+        }}
+      />
+    </View>
+  )
+}
