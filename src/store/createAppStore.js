@@ -2,8 +2,10 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import { FLUSH, PAUSE, PERSIST, REHYDRATE } from 'redux-persist'
 
 import { createCatalog } from '../catalog'
+import { createCoalescingQueue } from '../tools/coalescingQueue'
 
 import { api } from './apis'
+import { reportCrash } from './crashes'
 import { startAppListeners } from './listeners'
 import { createPersistence, storageLoaded } from './persistence'
 import { createRootReducer, persistenceDeclarations } from './rootReducer'
@@ -20,9 +22,22 @@ const CHECK_WARNING_THRESHOLD_MS = 5000
 export function createAppStore({ device, config, loadStations }) {
   const persistence = createPersistence(device.storage, persistenceDeclarations)
   const lifecycle = { store: null, startPromise: null, unsubscribeFunctions: [] }
-  const extra = { device, config, catalog: createCatalog(loadStations), persistence, lifecycle }
+  const extra = {
+    device,
+    config,
+    catalog: createCatalog(loadStations),
+    persistence,
+    lifecycle,
+    enqueueSync: createCoalescingQueue(),
+    enqueueCrashUpload: createCoalescingQueue()
+  }
 
-  const listenerMiddleware = createListenerMiddleware({ extra })
+  function handleListenerError(error) {
+    console.error('A store listener failed', error)
+    lifecycle.store.dispatch(reportCrash(error))
+  }
+
+  const listenerMiddleware = createListenerMiddleware({ extra, onError: handleListenerError })
   startAppListeners(listenerMiddleware.startListening)
 
   const checkOptions = { ignoredPaths: UNCHECKED_PATHS, warnAfter: CHECK_WARNING_THRESHOLD_MS }
@@ -38,7 +53,9 @@ export function createAppStore({ device, config, loadStations }) {
         }
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(api.middleware)
+        .concat(api.middleware),
+    // By default, batched notifications wait for an animation frame. The background has none.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } })
   })
   return lifecycle.store
 }

@@ -2,10 +2,12 @@ import { clearAllListeners } from '@reduxjs/toolkit'
 
 import { restoreSession } from './account'
 import { api } from './apis'
+import { reportCrash } from './crashes'
 import {
   appBackgrounded,
   appForegrounded,
   appStarted,
+  appStopped,
   linkReceived,
   networkChanged
 } from './runtime'
@@ -13,20 +15,29 @@ import {
 const UNKNOWN_NETWORK = { isConnected: true, type: 'unknown' }
 
 async function runStartupSteps(dispatch, { device, lifecycle, persistence }) {
-  const [network, initialUrl] = await Promise.all([
-    device.networkMonitor.getState().catch(() => UNKNOWN_NETWORK),
+  // An error or a link can arrive while storage is being read.
+  lifecycle.unsubscribeFunctions.push(
+    device.errorMonitor.subscribe(({ error, isFatal }) =>
+      dispatch(reportCrash(error, { isFatal }))
+    ),
+    device.linking.subscribe(async (url) => {
+      await lifecycle.startPromise
+      dispatch(linkReceived(url))
+    })
+  )
+
+  const [initialUrl] = await Promise.all([
     device.linking.getInitialUrl().catch(() => null),
     persistence.load(lifecycle.store).then(() => dispatch(restoreSession()))
   ])
+  const network = await device.networkMonitor.getState().catch(() => UNKNOWN_NETWORK)
 
   dispatch(appStarted({ isForeground: device.appState.isActive(), network }))
-
   lifecycle.unsubscribeFunctions.push(
     device.networkMonitor.subscribe((state) => dispatch(networkChanged(state))),
     device.appState.subscribe((isActive) =>
       dispatch(isActive ? appForegrounded() : appBackgrounded())
-    ),
-    device.linking.subscribe((url) => dispatch(linkReceived(url)))
+    )
   )
   if (initialUrl) dispatch(linkReceived(initialUrl))
 }
@@ -45,6 +56,7 @@ export const stopApp =
   () =>
   async (dispatch, getState, { lifecycle, persistence }) => {
     lifecycle.unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe())
+    dispatch(appStopped())
     dispatch(clearAllListeners())
     dispatch(api.util.resetApiState())
     await persistence.close()

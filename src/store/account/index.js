@@ -1,5 +1,6 @@
+export { startAccountListeners } from './accountListeners'
 export { default } from './accountSlice'
 export * from './accountSlice'
-export * from './actions/sessionActions'
-
-export function startAccountListeners() {}
+export { restoreSession } from './actions/sessionActions'
+export * from './actions/signInActions'
+export * from './actions/signOutActions'

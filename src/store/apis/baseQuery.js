@@ -12,7 +12,7 @@ import { selectIsNetworkAllowed } from '../runtime'
  * @property {string} [message] Technical detail; never shown to the listener.
  */
 
-const DEFAULT_TIMEOUT_MS = 15_000
+export const DEFAULT_TIMEOUT_MS = 15_000
 
 // No other route receives the token, so the server cannot link browsing or crashes to an account.
 const AUTHENTICATED_PATHS = ['/account', '/auth/session', '/auth/session/renew', '/sync']

@@ -1,7 +1,3 @@
-export default function crashesReducer(state = {}) {
-  return state
-}
-
-export const crashesPersistence = {}
-
-export function startCrashesListeners() {}
+export { reportCrash } from './crashActions'
+export { crashesPersistence, default } from './crashesSlice'
+export { startCrashesListeners } from './crashListeners'

@@ -1,23 +1,12 @@
 import { createMigrate, getStoredState } from 'redux-persist'
 
+import { withTimeout } from '../../tools/withTimeout'
+
 import { NewerFormatError, listCollections, parseEntry } from './collections'
 import { readStorage } from './readStorage'
 import { getFieldsKey, getKeyDomain, getQuarantineKey, isCacheKey } from './storageKeys'
 
 export const READ_TIMEOUT_MS = 10_000
-
-async function readStorageWithTimeout(storage) {
-  let timer
-  const timeout = new Promise((resolve, reject) => {
-    const error = new Error(`Reading storage exceeded READ_TIMEOUT_MS=${READ_TIMEOUT_MS}`)
-    timer = setTimeout(() => reject(error), READ_TIMEOUT_MS)
-  })
-  try {
-    return await Promise.race([readStorage(storage), timeout])
-  } finally {
-    clearTimeout(timer)
-  }
-}
 
 /** Throws unless redux-persist can restore `serializedFields` to values that match their schemas. */
 async function validateFields({ version = 1, migrations = {}, fields }, serializedFields) {
@@ -66,7 +55,7 @@ export async function loadStoredState(storage, declarations) {
 
   let snapshot
   try {
-    snapshot = await readStorageWithTimeout(storage)
+    snapshot = await withTimeout(readStorage(storage), READ_TIMEOUT_MS)
   } catch {
     Object.keys(declarations).forEach(markReadOnly)
     return result

@@ -1,3 +1,5 @@
+import { createCoalescingQueue } from '../../tools/coalescingQueue'
+
 import { isCacheKey } from './storageKeys'
 
 // At most 1.5 MB in UTF-8. Android cannot read back a row above 2 MB.
@@ -22,8 +24,7 @@ async function applyChanges(storage, changes) {
 export function createStorageWriter({ storage, onWriteFailed }) {
   const queuedValues = new Map()
   const oversizedKeys = new Set()
-  let lastWrite = Promise.resolve()
-  let isWriteScheduled = false
+  const enqueue = createCoalescingQueue()
   let isCacheEnabled = true
   let hasFailed = false
   let retryTimer
@@ -51,7 +52,6 @@ export function createStorageWriter({ storage, onWriteFailed }) {
   }
 
   async function writeQueuedValues() {
-    isWriteScheduled = false
     clearTimeout(retryTimer)
     const changes = [...queuedValues]
     queuedValues.clear()
@@ -75,11 +75,7 @@ export function createStorageWriter({ storage, onWriteFailed }) {
 
   /** Resolves to whether all user data queued so far is on disk. */
   function flush() {
-    if (!isWriteScheduled) {
-      isWriteScheduled = true
-      lastWrite = lastWrite.then(writeQueuedValues)
-    }
-    return lastWrite
+    return enqueue(writeQueuedValues)
   }
 
   /** Queues `value` for `key`; null removes the key. */

@@ -18,5 +18,14 @@ export const deleteRecord = createAction('records/deleted', (type, id) => ({
 /** Sign-out or account deletion: each domain drops what belongs to the listener. */
 export const profileCleared = createAction('records/profileCleared')
 
-/** A sync reply. Payload: `{ sentRecords, receivedRecords, cursor }`, with record lists by type. */
+/** Payload: `{ userId }`. The guest's records, or the account's own, now sync with that account. */
+export const recordsClaimed = createAction('records/claimed')
+
+/** Payload: `{ serverTime, sentAtMs, receivedAtMs }`; the last two are read from the device clock. */
+export const serverTimeReceived = createAction('records/serverTimeReceived')
+
+/**
+ * Payload: `{ acceptedRecords, receivedRecords, cursor, hasMore }`. Both record fields hold lists by
+ * type: what the request sent and the server accepted, and what the reply contains.
+ */
 export const syncReplyReceived = createAction('records/syncReplyReceived')

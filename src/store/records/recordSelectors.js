@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { getEntry, listEntries } from './recordTable'
+import { RECORD_TYPES } from './recordTypes'
 
 const selectTable = (state, type) => state.records[type]
 
@@ -16,3 +17,24 @@ export const selectRecords = createSelector(selectTable, (table) =>
     .map((entry) => entry.record)
     .filter((record) => !record.deleted)
 )
+
+export const selectReplica = (state) => state.records.replica
+
+// Memoized by bucket, so that after a write only the changed bucket is scanned again.
+const listPendingInBucket = weakMapMemoize((bucket) =>
+  Object.values(bucket)
+    .filter((entry) => entry.isPending)
+    .map((entry) => entry.record)
+)
+
+/** `selectPendingRecords(state, type)`: the records and tombstones that the server does not have. */
+export const selectPendingRecords = createSelector(selectTable, (table) => {
+  const records = []
+  for (const bucket of table) {
+    if (bucket) records.push(...listPendingInBucket(bucket))
+  }
+  return records
+})
+
+export const selectPendingCount = (state) =>
+  RECORD_TYPES.reduce((count, type) => count + selectPendingRecords(state, type).length, 0)

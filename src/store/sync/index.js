@@ -1,7 +1,5 @@
-export default function syncReducer(state = {}) {
-  return state
-}
-
-export const syncPersistence = {}
-
-export function startSyncListeners() {}
+export * from './syncActions'
+export { startSyncListeners } from './syncListeners'
+export { syncNow } from './syncNow'
+export { default } from './syncSlice'
+export * from './syncSlice'

@@ -1,11 +1,89 @@
-import { selectAccount, sessionTokenChanged } from '../accountSlice'
+import { sendMutation } from '../../apis'
+import { flushStorage } from '../../persistence'
+import { profileCleared, recordsClaimed, selectReplica, serverTimeReceived } from '../../records'
+import { showNotice } from '../../ui'
+import {
+  selectAccount,
+  selectRenewAfter,
+  selectSessionToken,
+  sessionRefused,
+  sessionRenewed,
+  sessionRestored,
+  signedIn
+} from '../accountSlice'
 
-export const SESSION_TOKEN_KEY = 'sessionToken'
+const SESSION_TOKEN_KEY = 'sessionToken'
+const REFUSED_SESSION_CODES = ['session_expired', 'unauthorized']
 
+/** Reads the token from the keychain. Without one, the listener is asked to sign in again. */
 export const restoreSession =
   () =>
   async (dispatch, getState, { device }) => {
-    if (!selectAccount(getState())) return
+    const account = selectAccount(getState())
+    if (!account) return
+    dispatch(recordsClaimed({ userId: account.userId }))
     const token = await device.secureStorage.getItem(SESSION_TOKEN_KEY).catch(() => null)
-    dispatch(sessionTokenChanged(token))
+    if (selectAccount(getState()) === account) dispatch(sessionRestored(token))
+  }
+
+/** Exchanges a credential for a session through the mutation `endpointName`, and signs in. */
+export const openSession =
+  (endpointName, credential) =>
+  async (dispatch, getState, { device }) => {
+    const sentAtMs = Date.now()
+    const session = await dispatch(sendMutation(endpointName, credential))
+    const receivedAtMs = Date.now()
+    const { userId } = session.account
+
+    await device.secureStorage.setItem(SESSION_TOKEN_KEY, session.sessionToken)
+
+    const previousUserId = selectAccount(getState())?.userId ?? selectReplica(getState()).ownerId
+    if (previousUserId !== null && previousUserId !== userId) dispatch(profileCleared())
+    dispatch(serverTimeReceived({ serverTime: session.serverTime, sentAtMs, receivedAtMs }))
+    dispatch(recordsClaimed({ userId }))
+    dispatch(signedIn(session))
+    await dispatch(flushStorage())
+  }
+
+/** Returns the device to an empty guest profile. */
+export const closeSession =
+  () =>
+  async (dispatch, getState, { device }) => {
+    dispatch(profileCleared())
+    await Promise.all([
+      dispatch(flushStorage()),
+      // A token that stays behind is never read, because no account is stored with it.
+      device.secureStorage.removeItem(SESSION_TOKEN_KEY).catch(() => {})
+    ])
+  }
+
+/** Replaces the token once the server's `renewAfter` has passed. A failure waits for the next call. */
+export const renewSessionIfDue =
+  () =>
+  async (dispatch, getState, { device }) => {
+    const state = getState()
+    const serverTimeMs = Date.now() + selectReplica(state).clockOffsetMs
+    if (serverTimeMs < Date.parse(selectRenewAfter(state))) return
+
+    const isSameSession = () => selectSessionToken(getState()) === selectSessionToken(state)
+    try {
+      const session = await dispatch(sendMutation('renewSession'))
+      if (!isSameSession()) return
+      await device.secureStorage.setItem(SESSION_TOKEN_KEY, session.sessionToken)
+      if (isSameSession()) dispatch(sessionRenewed(session))
+    } catch {
+      // The current token stays valid.
+    }
+  }
+
+/** Acts on the error of an authenticated request, if it concerns the session. */
+export const handleSessionError =
+  ({ code }) =>
+  async (dispatch) => {
+    if (code === 'account_deleted') {
+      await dispatch(closeSession())
+      dispatch(showNotice({ messageKey: 'account.notices.deleted' }))
+    } else if (REFUSED_SESSION_CODES.includes(code)) {
+      dispatch(sessionRefused())
+    }
   }

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { showNotice } from '../../store/ui'
+import { KcIcon, KcListRow, KcRowBadge, KcSectionHeader, KcText } from '../../ui'
+import { ListScreen, useConfig, useDevice } from '../components'
+import { AccountPage, DialWindow } from '../components/account'
+
+const UNLIMITED_LINE_COUNT = 0
+
+const PRIVACY_TOPICS = [
+  { name: 'noTracking', icon: 'eye-off-outline' },
+  { name: 'location', icon: 'map-marker-outline' },
+  { name: 'direct', icon: 'radio-tower' },
+  { name: 'account', icon: 'account-lock-outline' },
+  { name: 'crashes', icon: 'bug-outline' }
+]
+
+const CREDITS = [
+  { name: 'radioBrowser', icon: 'radio', url: 'https://www.radio-browser.info/' },
+  { name: 'geoNames', icon: 'earth', url: 'https://www.geonames.org/' },
+  { name: 'fonts', icon: 'format-font', url: 'https://openfontlicense.org/' },
+  { name: 'icons', icon: 'shape-outline', url: 'https://pictogrammers.com/library/mdi/' }
+]
+
+export default function AboutScreen() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { appVersion } = useConfig()
+  const { linking } = useDevice()
+
+  const handleOpenUrl = (url) =>
+    linking
+      .openUrl(url)
+      .catch(() => dispatch(showNotice({ messageKey: 'account.about.linkFailed' })))
+
+  return (
+    <ListScreen title={t('account.about.title')}>
+      <AccountPage>
+        <View className="px-4 pb-3 pt-5">
+          <DialWindow
+            needleRatio={0.35}
+            footer={
+              <KcText variant="overline" tone="glow" isOnHardware className="text-center">
+                {t('account.about.version', { version: appVersion })}
+              </KcText>
+            }
+          >
+            <KcText
+              variant="nameplate"
+              tone="glow"
+              allowFontScaling={false}
+              className="text-center"
+              style={{ fontSize: 24, lineHeight: 36 }}
+            >
+              {t('general.appName')}
+            </KcText>
+            <KcText variant="caption" tone="dial" className="text-center">
+              {t('account.about.tagline')}
+            </KcText>
+          </DialWindow>
+        </View>
+        <KcSectionHeader title={t('account.about.privacy')} />
+        {PRIVACY_TOPICS.map(({ name, icon }) => (
+          <TopicRow key={name} name={name} icon={icon} />
+        ))}
+        <KcSectionHeader title={t('account.about.credits')} />
+        {CREDITS.map(({ name, icon, url }) => (
+          <TopicRow
+            key={name}
+            name={name}
+            icon={icon}
+            role="link"
+            accessory={<KcIcon name="open-in-new" size={18} />}
+            onPress={() => handleOpenUrl(url)}
+          />
+        ))}
+      </AccountPage>
+    </ListScreen>
+  )
+}
+
+function TopicRow({ name, icon, ...rowProps }) {
+  const { t } = useTranslation()
+
+  return (
+    <KcListRow
+      leading={<KcRowBadge icon={icon} />}
+      title={t(`account.about.${name}.title`)}
+      titleLineCount={UNLIMITED_LINE_COUNT}
+      subtitle={t(`account.about.${name}.text`)}
+      subtitleLineCount={UNLIMITED_LINE_COUNT}
+      {...rowProps}
+    />
+  )
+}

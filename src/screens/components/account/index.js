@@ -1,0 +1,4 @@
+export * from './AccountPage'
+export * from './DialWindow'
+export * from './InlineError'
+export * from './SignInPitch'
