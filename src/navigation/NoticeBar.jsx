@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { Snackbar } from 'react-native-paper'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { usePane } from '../screens/components'
 import { noticeDismissed, selectNotice } from '../store/ui'
-import { useKeyboardHeight } from '../ui'
+import { KcSnackbar, useKeyboardHeight } from '../ui'
 
-const NOTICE_DURATION_MS = 4000
-const ACTION_NOTICE_DURATION_MS = 7000
 const DOCK_HEIGHT = 128
 const SHORT_DOCK_HEIGHT = 64
 
@@ -24,18 +22,18 @@ export function NoticeBar() {
 
   const { id, messageKey, values, action } = notice
   const dockHeight = isShort ? SHORT_DOCK_HEIGHT : DOCK_HEIGHT
-  const paddingBottom = keyboardHeight || insets.bottom + (hasReceiverPane ? 0 : dockHeight)
+  const bottom = keyboardHeight || insets.bottom + (hasReceiverPane ? 0 : dockHeight)
 
   return (
-    <Snackbar
-      key={id}
-      visible
-      duration={action ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS}
-      action={action && { label: t(action.labelKey), onPress: () => dispatch(action.action) }}
-      wrapperStyle={{ paddingBottom }}
-      onDismiss={() => dispatch(noticeDismissed(id))}
-    >
-      {t(messageKey, values)}
-    </Snackbar>
+    <View className="absolute left-0 right-0 items-center p-2.5" style={[styles.frame, { bottom }]}>
+      <KcSnackbar
+        key={id}
+        message={t(messageKey, values)}
+        action={action && { title: t(action.labelKey), onPress: () => dispatch(action.action) }}
+        onDismiss={() => dispatch(noticeDismissed(id))}
+      />
+    </View>
   )
 }
+
+const styles = StyleSheet.create({ frame: { pointerEvents: 'box-none' } })

@@ -13,9 +13,6 @@ export const paperTheme = {
     background: colors.panel,
     surface: colors.panel,
     onSurface: colors.primary,
-    inverseSurface: '#3B3024',
-    inverseOnSurface: colors.primary,
-    inversePrimary: colors.amber,
     error: colors.danger,
     backdrop: 'rgba(6, 4, 2, 0.72)'
   }

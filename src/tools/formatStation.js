@@ -1,7 +1,7 @@
 import { i18n } from '../i18n'
 
 const GENERIC_WORD = /^(r[aá]dio|радио|the|fm)$/i
-const MAX_SHORT_NAME_LENGTH = 11
+const MAX_SHORT_NAME_LENGTH = 10
 const KILOMETERS_PER_MILE = 1.609344
 const MILE_COUNTRY_CODES = ['US', 'GB', 'LR', 'MM']
 

@@ -4,7 +4,7 @@ describe('shortenStationName', () => {
   it.each([
     ['Radio Nova', 'Radio Nova'],
     ['Radio Swiss Jazz', 'Swiss Jazz'],
-    ['BBC Radio 4 Extra', 'BBC 4 Extra'],
+    ['BBC Radio 6 Music', 'BBC 6'],
     ['Deutschlandfunk Kultur', 'Deutschlandfunk'],
     ['The Radio FM', 'The Radio FM']
   ])('shortens %p to %p', (name, expected) => {

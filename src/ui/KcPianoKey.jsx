@@ -10,7 +10,7 @@ import { KcText } from './KcText'
 
 const TRAVEL_DISTANCE = 3
 const TRAVEL_DURATION_MS = 70
-const LEGEND_STYLE = { fontSize: 10.5, letterSpacing: 0.5 }
+const LEGEND_STYLE = { fontSize: 10.5, letterSpacing: 0.3 }
 
 /** The slot that holds a row of piano keys. Pass `role="radiogroup"` and `aria-label` for a choice. */
 export function KcPianoKeyRow({ height = 52, className = '', children, ...viewProps }) {

@@ -19,7 +19,7 @@ const TICKS_PER_SLOT = 10
 const TICK_AREA_HEIGHT = 22
 const PARKED_POSITION = -0.38
 const NEEDLE_TIMING = { duration: 320 }
-const NAME_STYLE = { letterSpacing: 0.2 }
+const NAME_STYLE = { fontSize: 10.5, letterSpacing: 0.1 }
 
 // One slot wider than the dial, so that the ticks can scroll by up to one slot and then repeat.
 function buildTickPath(slotWidth) {
@@ -105,12 +105,11 @@ export function KcPresetScale({ width, presetCount, currentIndex, renderSlot }) 
 
 /** One position of the scale. Without `onPress` it is vacant. */
 export function KcPresetSlot({ number, name, label, isCurrent = false, onPress }) {
-  const occupiedTone = isCurrent ? 'primary' : 'amber'
   const numeral = (
     // The needle covers the center of the current slot.
     <KcText
       variant="numeral"
-      tone={onPress ? occupiedTone : 'unlit'}
+      tone={isCurrent ? 'primary' : 'amber'}
       allowFontScaling={false}
       className={isCurrent ? 'self-stretch pl-[58%] text-left' : 'text-center'}
       style={{ fontSize: 11 }}
@@ -120,7 +119,7 @@ export function KcPresetSlot({ number, name, label, isCurrent = false, onPress }
   )
   if (!onPress)
     return (
-      <View aria-hidden className="pt-1">
+      <View aria-hidden className="pt-1 opacity-40">
         {numeral}
       </View>
     )

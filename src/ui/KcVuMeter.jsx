@@ -15,8 +15,8 @@ const SWEEP_DEGREES = 76
 const LABELED_DECIBELS = [-20, -10, -7, -5, -3, 0, 3]
 const MINOR_DECIBELS = [-15, -6, -4, -2, -1, 1, 2]
 
-// 0 VU is -12 dBFS, which is about the loudness of a broadcast stream.
-const REFERENCE_RMS = 0.25
+// 0 VU is -14 dBFS, which is about the loudness of a broadcast stream.
+const REFERENCE_RMS = 0.2
 const FULL_SCALE_RMS = REFERENCE_RMS * 10 ** (3 / 20)
 const BALLISTICS = { duration: 300, easing: Easing.out(Easing.cubic) }
 

@@ -1,12 +1,23 @@
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
 
+import { reportCrash } from '../../store/crashes'
 import { KcEmptyState } from '../../ui'
 
 /** Reports a render error and offers to draw the screens again. Playback is not affected. */
 export function RootErrorBoundary({ children }) {
-  return <ErrorBoundary FallbackComponent={RecoveryScreen}>{children}</ErrorBoundary>
+  const dispatch = useDispatch()
+
+  return (
+    <ErrorBoundary
+      FallbackComponent={RecoveryScreen}
+      onError={(error, { componentStack }) => dispatch(reportCrash(error, { componentStack }))}
+    >
+      {children}
+    </ErrorBoundary>
+  )
 }
 
 function RecoveryScreen({ resetErrorBoundary }) {

@@ -15,6 +15,8 @@ import { useLayoutSize } from './useLayoutSize'
 
 // A title of up to this many characters fits one line in the large size.
 const MAX_LARGE_TITLE_LENGTH = 20
+// Holds a title of two lines, so that the wheel does not move while it passes long names.
+const REGULAR_DIAL_HEIGHT = 232
 
 export function ReceiverDial({ isCompact }) {
   const { t } = useTranslation()
@@ -32,7 +34,7 @@ export function ReceiverDial({ isCompact }) {
   )
 
   return (
-    <KcGlass className="grow-[2]" style={{ minHeight: isCompact ? 0 : 226 }}>
+    <KcGlass className="grow" style={{ minHeight: isCompact ? 0 : REGULAR_DIAL_HEIGHT }}>
       <View
         testID="dial"
         className={`grow ${isCompact ? 'pb-1.5' : 'pb-2.5'}`}
@@ -110,7 +112,7 @@ function DialText({ nowPlaying, isCompact }) {
       </View>
       <DialNote
         variant={lineVariant}
-        className={isCompact ? 'min-h-[19px]' : 'mt-1.5 min-h-[22px]'}
+        className={isCompact ? 'min-h-[19px]' : 'mt-1 min-h-[22px]'}
       />
     </View>
   )

@@ -12,18 +12,23 @@ import { useLayoutSize } from './useLayoutSize'
 import { usePresetIndex } from './usePresetIndex'
 
 const PLATE_TO_WHEEL_RATIO = 0.76
-const MAX_WHEEL_WIDTH_RATIO = 0.54
+// The wheel's share of the row or the column.
+const WHEEL_LENGTH_RATIO = 0.54
 
 /** The dial plate and the tuning wheel, as large as the remaining space allows. */
 export function TuningControls() {
   const [{ width, height }, handleLayout] = useLayoutSize()
-  const wheelSize = Math.min(height, width * MAX_WHEEL_WIDTH_RATIO)
+  const rowWheelSize = Math.min(height, width * WHEEL_LENGTH_RATIO)
+  const columnWheelSize = Math.min(width, height * WHEEL_LENGTH_RATIO)
+  const wheelSize = Math.max(rowWheelSize, columnWheelSize)
   const plateSize = wheelSize * PLATE_TO_WHEEL_RATIO
 
   return (
-    <View className="min-h-[92px] grow-[4]" onLayout={handleLayout}>
+    <View className="min-h-[92px] grow-[8]" onLayout={handleLayout}>
       {wheelSize > 0 ? (
-        <View className="absolute inset-0 flex-row items-center justify-around">
+        <View
+          className={`absolute inset-0 items-center justify-around ${rowWheelSize >= columnWheelSize ? 'flex-row' : ''}`}
+        >
           <View className="rounded-full" style={{ boxShadow: shadows.control }}>
             <NowPlayingPlate size={plateSize} />
           </View>

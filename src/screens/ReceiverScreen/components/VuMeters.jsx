@@ -9,8 +9,12 @@ import { selectIsForeground } from '../../../store/runtime'
 import { KcVuMeter } from '../../../ui'
 import { useDevice } from '../../components'
 
+import { useLayoutSize } from './useLayoutSize'
+
+const MAX_HEIGHT_RATIO = 0.3
+
 /** The level goes straight to shared values, so it causes no render. */
-export function VuMeters({ isVisible, isColumn = false }) {
+export function VuMeters({ isVisible }) {
   const { t } = useTranslation()
   const { audioPlayer } = useDevice()
   const isPlaying = useSelector((state) => selectPlayerStatus(state) === 'playing')
@@ -18,6 +22,7 @@ export function VuMeters({ isVisible, isColumn = false }) {
   const isMotionReduced = useReducedMotion()
   const leftLevel = useSharedValue(0)
   const rightLevel = useSharedValue(0)
+  const [{ width }, handleLayout] = useLayoutSize()
   const isMeasuring = isVisible && isForeground && isPlaying && !isMotionReduced
 
   useEffect(() => {
@@ -37,7 +42,9 @@ export function VuMeters({ isVisible, isColumn = false }) {
 
   return (
     <View
-      className={`gap-2.5 ${isColumn ? 'flex-1' : 'max-h-[128px] min-h-[58px] grow-[2] flex-row'}`}
+      className="min-h-[58px] grow-[3] flex-row gap-2.5"
+      style={{ maxHeight: width * MAX_HEIGHT_RATIO || undefined }}
+      onLayout={handleLayout}
     >
       <KcVuMeter level={leftLevel} channelName={t('receiver.meters.left')} />
       <KcVuMeter level={rightLevel} channelName={t('receiver.meters.right')} />

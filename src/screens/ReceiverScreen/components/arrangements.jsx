@@ -49,16 +49,12 @@ export function Receiver({ isVisible }) {
 
 /** The half above the hinge of a half-folded phone. */
 export function TabletopDisplay() {
-  const { isWide, height } = useContentArea()
+  const { height } = useContentArea()
 
   return (
-    <Chassis isCompact>
-      <View className={`grow gap-2.5 ${isWide ? 'flex-row' : ''}`}>
-        <View className={isWide ? 'flex-[2]' : 'grow'}>
-          <ReceiverDial isCompact={!isWide && height < MIN_REGULAR_HALF_HEIGHT} />
-        </View>
-        <VuMeters isVisible isColumn={isWide} />
-      </View>
+    <Chassis>
+      <ReceiverDial isCompact={height < MIN_REGULAR_HALF_HEIGHT} />
+      <VuMeters isVisible />
     </Chassis>
   )
 }
@@ -68,7 +64,7 @@ export function TabletopControls() {
   const { height } = useContentArea()
 
   return (
-    <Chassis isCompact>
+    <Chassis>
       <ReceiverHeader />
       <Controls isCompact={height < MIN_REGULAR_HALF_HEIGHT} />
     </Chassis>
