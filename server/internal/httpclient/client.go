@@ -26,10 +26,16 @@ const (
 
 // Errors that Get wraps.
 var (
-	ErrAddressNotAllowed = errors.New("address is not public")
+	ErrAddressNotAllowed = errors.New("address is not public and not in FETCH_ALLOWED_NETWORKS")
 	ErrBodyTooLarge      = errors.New("response body is too large")
 	ErrTooManyRedirects  = errors.New("too many redirects")
 )
+
+// Config holds the settings of outgoing requests.
+type Config struct {
+	// AllowedNetworks can be reached although they are not public.
+	AllowedNetworks []netip.Prefix `env:"FETCH_ALLOWED_NETWORKS"`
+}
 
 // Client is safe for concurrent use.
 type Client struct {
@@ -46,14 +52,14 @@ type Request struct {
 	Validators Validators
 }
 
-// New returns a client that connects only to public addresses and to those in allowedNetworks.
-func New(allowedNetworks []netip.Prefix) *Client {
+// New returns a client that connects only to public addresses and to those in config.AllowedNetworks.
+func New(config Config) *Client {
 	dialer := &net.Dialer{
 		Timeout: connectTimeout,
 		// Control sees the resolved address of every connection, so it covers redirects and DNS rebinding.
 		Control: func(_, address string, _ syscall.RawConn) error {
 			addressPort, err := netip.ParseAddrPort(address)
-			if err != nil || !isAddressAllowed(addressPort.Addr(), allowedNetworks) {
+			if err != nil || !isAddressAllowed(addressPort.Addr(), config.AllowedNetworks) {
 				return ErrAddressNotAllowed
 			}
 			return nil
