@@ -68,6 +68,7 @@ const nodeProject = {
     ]
   },
   transformIgnorePatterns: ignoreAllPackagesExcept(UNTRANSPILED_NODE_PACKAGES),
+  globalSetup: '<rootDir>/test/setup/fillAudioCache.mjs',
   setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js']
 }
 

@@ -5,7 +5,7 @@ import tailwindcss from 'tailwindcss'
 import { defineConfig } from 'vite'
 import { rnw } from 'vite-plugin-rnw'
 
-import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../paths.mjs'
+import { ROOT_DIRECTORY } from '../paths.mjs'
 
 const WORKLET_PATTERN = /worklet|useAnimated|react-native-(gesture-handler|reanimated)/
 
@@ -19,7 +19,6 @@ function getBabelOptions(moduleId) {
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
   logLevel: 'warn',
   clearScreen: false,
   css: { postcss: { plugins: [tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js'))] } },
