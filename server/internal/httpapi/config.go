@@ -14,6 +14,8 @@ type Config struct {
 	AllowedOrigins []string `env:"CORS_ALLOWED_ORIGINS"`
 	// RequestsPerIPPerMinute is a coarse limit that each replica counts separately.
 	RequestsPerIPPerMinute int `env:"REQUESTS_PER_IP_PER_MINUTE" envDefault:"3000"`
+
+	Links LinkConfig
 }
 
 // Validate reports a setting that is out of range.
@@ -26,7 +28,7 @@ func (config Config) Validate() error {
 			return fmt.Errorf("CORS_ALLOWED_ORIGINS entry %q must have the form scheme://host[:port]", origin)
 		}
 	}
-	return nil
+	return config.Links.Validate()
 }
 
 func (config Config) formatTrustedProxies() []string {

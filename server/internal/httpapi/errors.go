@@ -76,6 +76,9 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		if exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {
 			c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(exceeded.RetryAfter.Seconds())))
 		}
+		if c.Accepts(fiber.MIMEApplicationJSON, fiber.MIMETextHTML) == fiber.MIMETextHTML {
+			return sendErrorPage(c, failure.status)
+		}
 		c.Set(fiber.HeaderCacheControl, "no-store")
 		return c.Status(failure.status).JSON(apigen.Error{Code: failure.code, Message: failure.Error()})
 	}

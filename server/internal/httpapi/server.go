@@ -83,5 +83,6 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 			operations.validateRequest,
 		},
 	})
+	linkHandlers{config: config.Links, auth: services.Auth}.registerRoutes(app)
 	return app, nil
 }
