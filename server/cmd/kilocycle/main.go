@@ -30,6 +30,8 @@ func newRootCommand() *cobra.Command {
 	}
 	command.AddCommand(
 		newServeCommand(),
+		newFeedCommand(),
+		newDirectoryCommand(),
 		newMigrateCommand(),
 		newCrashesCommand(),
 	)

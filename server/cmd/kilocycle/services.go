@@ -11,7 +11,9 @@ import (
 	"kilocycle.app/server/internal/config"
 	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi"
+	"kilocycle.app/server/internal/httpclient"
 	"kilocycle.app/server/internal/jobs"
+	"kilocycle.app/server/internal/podcast"
 	"kilocycle.app/server/internal/ratelimit"
 	"kilocycle.app/server/internal/usersync"
 )
@@ -33,15 +35,26 @@ func buildServices(ctx context.Context, settings config.Config, db *gorm.DB, log
 		return nil, nil, err
 	}
 
+	fetchClient := httpclient.New(settings.Fetch)
+	podcastService, err := podcast.NewService(settings.Podcast, db, fetchClient, logger)
+	if err != nil {
+		return nil, nil, err
+	}
+	podcastService.RegisterJobs(registry)
+	if err := syncDirectoryFile(ctx, podcastService); err != nil {
+		return nil, nil, err
+	}
+
 	crashService := crash.NewService(db)
 	registry.AddCleanup(crashService.DeleteExpired)
 
 	app, err := httpapi.NewApp(settings.HTTP, httpapi.Services{
-		DB:      db,
-		Logger:  logger,
-		Auth:    authService,
-		Sync:    syncService,
-		Crashes: crashService,
+		DB:       db,
+		Logger:   logger,
+		Auth:     authService,
+		Sync:     syncService,
+		Podcasts: podcastService,
+		Crashes:  crashService,
 	})
 	return app, registry, err
 }

@@ -13,6 +13,8 @@ import (
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/database"
 	"kilocycle.app/server/internal/httpapi"
+	"kilocycle.app/server/internal/httpclient"
+	"kilocycle.app/server/internal/podcast"
 )
 
 // Config holds the settings of the serve command.
@@ -22,6 +24,8 @@ type Config struct {
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	Database database.Config
+	Fetch    httpclient.Config
+	Podcast  podcast.Config
 	HTTP     httpapi.Config
 	Auth     auth.Config
 }
@@ -31,6 +35,7 @@ func (config Config) Validate() error {
 	return errors.Join(
 		validatePublicURL(config.PublicURL),
 		config.Database.Validate(),
+		config.Podcast.Validate(),
 		config.HTTP.Validate(),
 		config.Auth.Validate(),
 	)

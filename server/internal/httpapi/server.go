@@ -12,6 +12,7 @@ import (
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi/apigen"
+	"kilocycle.app/server/internal/podcast"
 	"kilocycle.app/server/internal/usersync"
 )
 
@@ -25,11 +26,12 @@ const (
 
 // Services holds what the handlers call.
 type Services struct {
-	DB      *gorm.DB
-	Logger  *slog.Logger
-	Auth    *auth.Service
-	Sync    *usersync.Service
-	Crashes *crash.Service
+	DB       *gorm.DB
+	Logger   *slog.Logger
+	Auth     *auth.Service
+	Sync     *usersync.Service
+	Podcasts *podcast.Service
+	Crashes  *crash.Service
 }
 
 // handlers implements apigen.StrictServerInterface with one embedded struct per feature.
@@ -37,6 +39,7 @@ type handlers struct {
 	healthHandlers
 	authHandlers
 	syncHandlers
+	podcastHandlers
 	crashHandlers
 	pendingHandlers
 }
@@ -46,10 +49,11 @@ type pendingHandlers struct{ apigen.StrictServerInterface }
 
 func newHandlers(services Services) handlers {
 	return handlers{
-		healthHandlers: healthHandlers{db: services.DB},
-		authHandlers:   authHandlers{service: services.Auth},
-		syncHandlers:   syncHandlers{service: services.Sync},
-		crashHandlers:  crashHandlers{service: services.Crashes},
+		healthHandlers:  healthHandlers{db: services.DB},
+		authHandlers:    authHandlers{service: services.Auth},
+		syncHandlers:    syncHandlers{service: services.Sync},
+		podcastHandlers: podcastHandlers{podcasts: services.Podcasts},
+		crashHandlers:   crashHandlers{service: services.Crashes},
 	}
 }
 
