@@ -1,23 +1,25 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 
 import { KcText } from './KcText'
 
-// Leaves part of the previous tab visible, which shows that the bar scrolls.
-const SELECTED_TAB_OFFSET = 150
-
-/** A scrolling row of text tabs. `tabs` are `{ id, title }`. */
+/** A scrolling row of text tabs, which centers the selected one. `tabs` are `{ id, title }`. */
 export function KcTabBar({ tabs, selectedId, onSelect }) {
   const scrollViewRef = useRef(null)
-  const tabOffsetsRef = useRef({})
+  const [barWidth, setBarWidth] = useState(0)
+  const [tabCenters, setTabCenters] = useState({})
+  const selectedCenter = tabCenters[selectedId] ?? 0
 
   useEffect(() => {
-    const tabOffset = tabOffsetsRef.current[selectedId] ?? 0
-    scrollViewRef.current.scrollTo({ x: Math.max(0, tabOffset - SELECTED_TAB_OFFSET) })
-  }, [selectedId])
+    if (barWidth > 0)
+      scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) })
+  }, [barWidth, selectedCenter])
 
   return (
-    <View className="border-b border-divider">
+    <View
+      className="border-b border-divider"
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -32,9 +34,9 @@ export function KcTabBar({ tabs, selectedId, onSelect }) {
               aria-label={title}
               aria-selected={id === selectedId}
               className="min-h-[46px] justify-end px-[11px] active:opacity-60"
-              onLayout={(event) => {
-                tabOffsetsRef.current[id] = event.nativeEvent.layout.x
-              }}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabCenters((centers) => ({ ...centers, [id]: layout.x + layout.width / 2 }))
+              }
               onPress={() => onSelect(id)}
             >
               <KcText

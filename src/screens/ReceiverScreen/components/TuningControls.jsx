@@ -24,7 +24,7 @@ export function TuningControls() {
   const plateSize = wheelSize * PLATE_TO_WHEEL_RATIO
 
   return (
-    <View className="min-h-[92px] grow-[8]" onLayout={handleLayout}>
+    <View testID="tuning-controls" className="min-h-[92px] grow-[8]" onLayout={handleLayout}>
       {wheelSize > 0 ? (
         <View
           className={`absolute inset-0 items-center justify-around ${rowWheelSize >= columnWheelSize ? 'flex-row' : ''}`}
