@@ -95,14 +95,16 @@ export function createAudioPlayer() {
   let loadedSource = null
   let pendingSeekCount = 0
 
-  function enqueueCommand(command) {
+  // The store learns of a rejected command only when it was to start audio.
+  function enqueueCommand(command, handleError = () => {}) {
+    commandQueue = commandQueue.then(setUpPlayer).then(command).catch(handleError)
+  }
+
+  function enqueueStart(command) {
     const source = requestedSource
-    commandQueue = commandQueue
-      .then(setUpPlayer)
-      .then(command)
-      .catch(() => {
-        if (source && source === requestedSource) sourceEvents.emit({ type: 'failed' })
-      })
+    enqueueCommand(command, () => {
+      if (source === requestedSource) sourceEvents.emit({ type: 'failed' })
+    })
   }
 
   async function setUpPlayer() {
@@ -165,10 +167,10 @@ export function createAudioPlayer() {
   return {
     load(source) {
       setSource(source)
-      enqueueCommand(() => loadTrack(source))
+      enqueueStart(() => loadTrack(source))
     },
     pause: () => enqueueCommand(() => TrackPlayer.pause()),
-    resume: () => enqueueCommand(() => TrackPlayer.play()),
+    resume: () => enqueueStart(() => TrackPlayer.play()),
     stop() {
       setSource(null)
       // iOS updates the lock screen's play button on pause, but not on stop.

@@ -4,7 +4,7 @@ const PLAYLIST_EXTENSION_PATTERN = /^[^?#]*\.(pls|m3u8?)($|[?#])/i
 const PLAYLIST_CONTENT_TYPE_PATTERN = /mpegurl|scpls/i
 const PLS_FIELD_PATTERN = /^(file|title)(\d+)\s*=(.*)$/i
 // The title follows the first comma outside the quoted attribute values.
-const EXTINF_PATTERN = /^#EXTINF:(?:[^,"]|"[^"]*")*,(.*)$/i
+const EXTINF_PATTERN = /^#EXTINF:(?:[^,"]|"[^"]*")*,(.*)$/is
 // RadioDroid's extension. The catalog uses the same station ids.
 const STATION_ID_PREFIX = '#RADIOBROWSERUUID:'
 const LOGO_URL_PREFIX = '#EXTIMG:'
@@ -66,7 +66,7 @@ export function formatM3u(entries) {
   ])
 
   return ['#EXTM3U', ...lines.filter(Boolean)]
-    .map((line) => `${line.replace(/[\r\n\u2028\u2029]+/g, ' ')}\n`)
+    .map((line) => `${line.replace(/[\r\n]+/g, ' ')}\n`)
     .join('')
 }
 

@@ -4,8 +4,8 @@ import { z } from 'zod'
 import { audioStarted, songTitleChanged } from '../player/playerActions'
 import { profileCleared } from '../records'
 
-export const MAX_RECENT_ITEM_COUNT = 100
-export const MAX_HEARD_SONG_COUNT = 500
+const MAX_RECENT_ITEM_COUNT = 100
+const MAX_HEARD_SONG_COUNT = 500
 // A stream repeats its current title after a reconnect or a pause.
 const SONG_REPEAT_WINDOW_MS = 15 * 60_000
 

@@ -35,7 +35,7 @@ export const audioStarted = createAction('player/audioStarted')
 export const connectionLost = createAction('player/connectionLost')
 /** `{ errorKey }` */
 export const playbackFailed = createAction('player/playbackFailed')
-/** `{ reason }`: user, interruption, routeLoss, sleepTimer, airplaneMode or refusal. */
+/** `{ reason }`: user, interruption, routeLoss, sleepTimer, airplaneMode, suspension or refusal. */
 export const playbackPaused = createAction('player/playbackPaused')
 export const playbackEnded = createAction('player/playbackEnded')
 /** `{ shouldResume }` */

@@ -13,8 +13,8 @@ import { showNotice } from '../ui'
 
 import { addPresets, selectPresetStationIds } from './presets'
 
-export const MAX_IMPORT_BYTES = 2 * 1024 * 1024
-export const MAX_IMPORT_ENTRY_COUNT = 2000
+const MAX_IMPORT_BYTES = 2 * 1024 * 1024
+const MAX_IMPORT_ENTRY_COUNT = 2000
 
 const showFileNotice = (name, values) =>
   showNotice({ messageKey: `player.presets.${name}`, values })

@@ -10,7 +10,7 @@ import {
 import { interruptionEnded, playbackPaused, tuningMoved } from '../playerActions'
 import { selectPlayer, selectTuningStationId } from '../playerSlice'
 
-export const TUNING_SETTLE_MS = 400
+const TUNING_SETTLE_MS = 400
 
 const ACTION_CREATORS_BY_COMMAND = {
   play: () => resumePlayback(),

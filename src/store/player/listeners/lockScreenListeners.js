@@ -1,10 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, isAnyOf } from '@reduxjs/toolkit'
 
 import { getInitials } from '../../../catalog'
 import { i18n } from '../../../i18n'
 import { getPlateColor } from '../../../tools/plateColors'
 import { selectIsNetworkAllowed } from '../../runtime'
 import { SKIP_BACKWARD_SEC, SKIP_FORWARD_SEC } from '../actions/seekActions'
+import { selectCurrentStation } from '../nowPlaying'
 import { mediaSelected, plateRendered, playerCleared } from '../playerActions'
 import { selectMedia, selectPlayer } from '../playerSlice'
 
@@ -29,10 +30,11 @@ function selectArtworkUri(state) {
 }
 
 const selectLockScreen = createSelector(
-  [selectMedia, selectStatusText, selectArtworkUri],
-  (media, statusText, artworkUri) =>
+  [selectMedia, selectCurrentStation, selectStatusText, selectArtworkUri],
+  (media, station, statusText, artworkUri) =>
     media && {
-      title: media.title,
+      // A custom station can be renamed while it plays.
+      title: station?.name ?? media.title,
       subtitle: statusText ?? media.subtitle,
       artworkUri,
       controls: CONTROLS_BY_ITEM_TYPE[media.item.type],
@@ -48,23 +50,17 @@ function describePlate({ item, title, artworkUrl }) {
 }
 
 export function startLockScreenListeners(startListening) {
-  let publishedLockScreen = null
-
   startListening({
     predicate: (action, state, previousState) =>
-      state.player !== previousState.player ||
-      selectIsNetworkAllowed(state) !== selectIsNetworkAllowed(previousState),
+      selectLockScreen(state) !== selectLockScreen(previousState),
     effect: (action, { getState, extra }) => {
       const lockScreen = selectLockScreen(getState())
-      if (lockScreen && lockScreen !== publishedLockScreen) {
-        extra.device.audioPlayer.setNowPlaying(lockScreen)
-      }
-      publishedLockScreen = lockScreen
+      if (lockScreen) extra.device.audioPlayer.setNowPlaying(lockScreen)
     }
   })
 
   startListening({
-    predicate: (action) => mediaSelected.match(action) || playerCleared.match(action),
+    matcher: isAnyOf(mediaSelected, playerCleared),
     effect: async (action, { cancelActiveListeners, dispatch, getState, pause, extra }) => {
       cancelActiveListeners()
       const { media, plateUri } = selectPlayer(getState())

@@ -27,7 +27,7 @@ import {
   selectPositionSec
 } from '../playerSlice'
 
-export const POSITION_SAVE_INTERVAL_MS = 10_000
+const POSITION_SAVE_INTERVAL_MS = 10_000
 
 const isPlaybackStop = isAnyOf(playbackPaused, playbackFailed, mediaSelected)
 

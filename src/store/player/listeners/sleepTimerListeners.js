@@ -13,7 +13,7 @@ import {
 } from '../playerActions'
 import { selectSleepTimer } from '../playerSlice'
 
-export const SLEEP_FADE_MS = 5000
+const SLEEP_FADE_MS = 5000
 const FADE_STEP_MS = 100
 
 function getRemainingMs(state) {

@@ -1,5 +1,5 @@
-export const STALL_TIMEOUT_MS = 5000
-export const STABLE_PLAYBACK_MS = 5000
+const STALL_TIMEOUT_MS = 5000
+const STABLE_PLAYBACK_MS = 5000
 
 /**
  * Follows the source that the audio player has just been given, until it stops or `signal` aborts.

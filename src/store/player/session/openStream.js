@@ -7,7 +7,7 @@ import {
 } from '../../../tools/playlists'
 
 const MAX_PLAYLIST_DEPTH = 3
-export const MIRROR_TIMEOUT_MS = 5000
+const MIRROR_TIMEOUT_MS = 5000
 
 const FAILURE = { reason: 'failed', hasPlayed: false, isStable: false }
 
@@ -19,9 +19,11 @@ const FAILURE = { reason: 'failed', hasPlayed: false, isStable: false }
  * @param {(url: string, options: { isHls: boolean, startTimeoutMs?: number }) => Promise<object>}
  *   options.playUrl Resolves the result of monitorSource.
  */
-export function openStream(url, { playUrl, streamProbe, userAgent, signal }) {
+export function openStream(url, { playUrl, isLive, streamProbe, userAgent, signal }) {
   const visitedUrls = new Set()
-  const isFinal = (result) => result.hasPlayed || signal.aborted
+  // A file that is loaded at its last second ends without having played.
+  const isFinal = ({ hasPlayed, reason }) =>
+    hasPlayed || (reason === 'ended' && !isLive) || signal.aborted
 
   async function openUrl(url, { depth, startTimeoutMs }) {
     visitedUrls.add(url)

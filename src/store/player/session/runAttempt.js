@@ -7,9 +7,9 @@ import { selectPlayer, selectPositionSec } from '../playerSlice'
 import { monitorSource } from './monitorSource'
 import { openStream } from './openStream'
 
-export const STATION_CONNECT_TIMEOUT_MS = 11_500
+const STATION_CONNECT_TIMEOUT_MS = 11_500
 // An episode can pass through several redirects, and then has to seek.
-export const EPISODE_CONNECT_TIMEOUT_MS = 30_000
+const EPISODE_CONNECT_TIMEOUT_MS = 30_000
 
 /**
  * Connects once and plays until the audio stops, the network changes or the session is aborted.
@@ -61,7 +61,7 @@ export async function runAttempt(session, { isResuming }) {
   try {
     const result = await (isResuming
       ? resumeSource()
-      : openStream(source.url, { playUrl, streamProbe, userAgent, signal }))
+      : openStream(source.url, { playUrl, isLive, streamProbe, userAgent, signal }))
     return { ...result, isNetworkChanged }
   } finally {
     clearTimeout(connectTimer)

@@ -1,15 +1,14 @@
 import { isHttpUrl } from '../../../tools/playlists'
 import { selectIsOnline } from '../../runtime'
 import { ERROR_KEYS, UNAVAILABLE_KEY_BY_ITEM_TYPE } from '../playbackErrors'
-import { connectionLost, playbackEnded, playbackFailed } from '../playerActions'
+import { connectionLost, playbackEnded, playbackFailed, playbackPaused } from '../playerActions'
 
 import { runAttempt } from './runAttempt'
 
-export const RECONNECT_DELAYS_MS = [2000, 4000, 8000, 16_000, 30_000]
-export const MIN_CONNECTION_INTERVAL_MS = 1000
-/** After a silence this long, audio that starts by itself would surprise the listener. */
-export const AUTOMATIC_RESTART_WINDOW_MS = 120_000
-
+const RECONNECT_DELAYS_MS = [2000, 4000, 8000, 16_000, 30_000]
+const MIN_CONNECTION_INTERVAL_MS = 1000
+// After a longer silence, audio that starts by itself would surprise the listener.
+const AUTOMATIC_RESTART_WINDOW_MS = 120_000
 const COUNTRY_REFUSAL_STATUSES = [403, 451]
 
 /**
@@ -22,7 +21,7 @@ const COUNTRY_REFUSAL_STATUSES = [403, 451]
  * @property {string} userAgent
  * @property {(listener: () => void) => () => void} subscribeToNetworkChange Fires when the network
  *   returns or its type changes.
- * @property {AbortSignal} signal
+ * @property {AbortSignal} signal Aborts on a pause, at the end, and when another item is selected.
  * @property {Function} dispatch
  * @property {Function} getState
  */
@@ -33,87 +32,94 @@ const COUNTRY_REFUSAL_STATUSES = [403, 451]
  * @param {Session} session
  */
 export async function runSession(session, { isResuming }) {
+  const { dispatch, getState, signal, source } = session
   let errorKey = await playWithRetries(session, { isResuming, hasPlayed: isResuming })
 
   while (errorKey) {
-    const isOffline = isHttpUrl(session.source.url) && !selectIsOnline(session.getState())
-    session.dispatch(playbackFailed({ errorKey }))
-    if (!isOffline) return
+    dispatch(playbackFailed({ errorKey }))
+    if (selectIsOnline(getState()) || !isHttpUrl(source.url)) return
 
-    const wakeReason = await waitForRetry(session, AUTOMATIC_RESTART_WINDOW_MS)
-    if (wakeReason !== 'network' || session.signal.aborted) return
+    const isNetworkBack = await waitForNetworkChange(session, AUTOMATIC_RESTART_WINDOW_MS)
+    if (!isNetworkBack || signal.aborted) return
 
-    session.dispatch(connectionLost())
+    dispatch(connectionLost())
     errorKey = await playWithRetries(session, { isResuming: false, hasPlayed: true })
   }
 }
 
-/** Resolves the key of the error that ended playback, or null after the end or an abort. */
-async function playWithRetries(session, initialState) {
-  const { audioPlayer, dispatch, getState, signal, isLive } = session
-  const unavailableKey = UNAVAILABLE_KEY_BY_ITEM_TYPE[session.media.item.type]
-  let { isResuming, hasPlayed } = initialState
+/** Resolves the key of the error that ended playback, or null once the session is aborted. */
+async function playWithRetries(session, { isResuming, hasPlayed }) {
+  const { audioPlayer, dispatch, signal, isLive } = session
   let retryCount = 0
 
   while (!signal.aborted) {
     const attemptTimeMs = Date.now()
     const result = await runAttempt(session, { isResuming })
+    if (!result.hasPlayed) pauseAfterSuspension(session, attemptTimeMs)
+    // A live stream has no end, so there `ended` is a drop.
+    if (result.reason === 'ended' && !isLive && !signal.aborted) dispatch(playbackEnded())
     if (signal.aborted) break
 
-    // A live stream has no end, so there it is a drop.
-    if (result.reason === 'ended' && !isLive) {
-      dispatch(playbackEnded())
-      break
-    }
-
     audioPlayer.stop()
-    if (!isHttpUrl(session.source.url) && !isResuming) return unavailableKey
-    if (isLive && COUNTRY_REFUSAL_STATUSES.includes(result.httpStatus)) {
-      return ERROR_KEYS.notInCountry
-    }
-
     isResuming = false
     hasPlayed ||= result.hasPlayed
     if (result.isStable) retryCount = 0
 
-    if (!result.isNetworkChanged) {
-      if (!hasPlayed) return selectIsOnline(getState()) ? unavailableKey : ERROR_KEYS.noConnection
-      if (retryCount === RECONNECT_DELAYS_MS.length) return unavailableKey
-    }
+    const errorKey = findFinalErrorKey(session, { ...result, hasPlayed, retryCount })
+    if (errorKey) return errorKey
     if (hasPlayed) dispatch(connectionLost())
 
-    if (!result.isNetworkChanged) {
-      const wakeReason = await waitForRetry(session, RECONNECT_DELAYS_MS[retryCount])
-      if (wakeReason === 'suspended') return unavailableKey
-      if (wakeReason === 'timeout') retryCount += 1
-    }
+    // A retry that a network change causes is immediate, and is not counted.
+    const isNetworkChanged =
+      result.isNetworkChanged ||
+      (await waitForNetworkChange(session, RECONNECT_DELAYS_MS[retryCount]))
+    if (!isNetworkChanged) retryCount += 1
     await waitForConnectionInterval(attemptTimeMs)
   }
   return null
 }
 
-/**
- * @returns {Promise<'timeout' | 'network' | 'aborted' | 'suspended'>} `suspended` when the system
- *   froze the app for longer than AUTOMATIC_RESTART_WINDOW_MS.
- */
-function waitForRetry({ signal, subscribeToNetworkChange }, delayMs) {
-  if (signal.aborted) return Promise.resolve('aborted')
+/** Returns null when another attempt should follow. */
+function findFinalErrorKey(session, { httpStatus, isNetworkChanged, hasPlayed, retryCount }) {
+  const { getState, isLive, media, source } = session
+  const unavailableKey = UNAVAILABLE_KEY_BY_ITEM_TYPE[media.item.type]
 
-  return new Promise((resolve) => {
-    const startTimeMs = Date.now()
-    const timer = setTimeout(() => finish('timeout'), delayMs)
-    const unsubscribe = subscribeToNetworkChange(() => finish('network'))
-    const handleAbort = () => finish('aborted')
-    signal.addEventListener('abort', handleAbort)
+  if (!isHttpUrl(source.url)) return unavailableKey
+  if (isNetworkChanged) return null
+  if (isLive && COUNTRY_REFUSAL_STATUSES.includes(httpStatus)) return ERROR_KEYS.notInCountry
+  if (!hasPlayed) return selectIsOnline(getState()) ? unavailableKey : ERROR_KEYS.noConnection
+  // A 404 is retried here: a restarted Icecast server sends it until its source has reconnected.
+  return retryCount === RECONNECT_DELAYS_MS.length ? unavailableKey : null
+}
 
-    function finish(reason) {
+/** Resolves true when the network changes, and false after `timeoutMs` or an abort. */
+async function waitForNetworkChange(session, timeoutMs) {
+  const { signal, subscribeToNetworkChange } = session
+  const startTimeMs = Date.now()
+  if (signal.aborted) return false
+
+  const isNetworkChanged = await new Promise((resolve) => {
+    const handleStop = () => finish(false)
+    const timer = setTimeout(handleStop, timeoutMs)
+    const unsubscribe = subscribeToNetworkChange(() => finish(true))
+    signal.addEventListener('abort', handleStop)
+
+    function finish(result) {
       clearTimeout(timer)
       unsubscribe()
-      signal.removeEventListener('abort', handleAbort)
-      const wasSuspended = Date.now() - startTimeMs > AUTOMATIC_RESTART_WINDOW_MS
-      resolve(wasSuspended && reason !== 'aborted' ? 'suspended' : reason)
+      signal.removeEventListener('abort', handleStop)
+      resolve(result)
     }
   })
+
+  pauseAfterSuspension(session, startTimeMs)
+  return isNetworkChanged
+}
+
+/** iOS suspends a silent app, and runs its overdue timers when it is opened, perhaps hours later. */
+function pauseAfterSuspension({ dispatch, signal }, waitStartTimeMs) {
+  const wasSuspended = Date.now() - waitStartTimeMs > AUTOMATIC_RESTART_WINDOW_MS
+  if (wasSuspended && !signal.aborted) dispatch(playbackPaused({ reason: 'suspension' }))
 }
 
 async function waitForConnectionInterval(attemptTimeMs) {
