@@ -1,4 +1,4 @@
-import { findChapterIndex } from './chapters'
+import { findChapterIndex, layOutChapterMarks } from './chapters'
 
 const chapters = [{ startSec: 10 }, { startSec: 60 }, { startSec: 300 }]
 
@@ -15,5 +15,21 @@ describe('findChapterIndex', () => {
 
   it('returns -1 for an episode without chapters', () => {
     expect(findChapterIndex([], 30)).toBe(-1)
+  })
+})
+
+describe('layOutChapterMarks', () => {
+  const scale = { durationSec: 600, width: 300, minLabelSpacing: 44 }
+
+  it('labels only the marks that have room', () => {
+    expect(layOutChapterMarks(chapters, scale)).toEqual([
+      { index: 0, x: 5, isLabelled: true },
+      { index: 1, x: 30, isLabelled: false },
+      { index: 2, x: 150, isLabelled: true }
+    ])
+  })
+
+  it('omits chapters that start after the audio ends', () => {
+    expect(layOutChapterMarks(chapters, { ...scale, durationSec: 100 })).toHaveLength(2)
   })
 })

@@ -1,5 +1,11 @@
 import { sendMutation } from '../apis'
-import { firstPageLoaded, LATEST_EPISODES_KEY, selectShow, trackRequest } from '../podcasts'
+import {
+  addShowByFeedUrl,
+  firstPageLoaded,
+  LATEST_EPISODES_KEY,
+  selectShow,
+  trackRequest
+} from '../podcasts'
 import { deleteRecord, saveRecord, selectRecord } from '../records'
 import { showNotice } from '../ui'
 
@@ -15,6 +21,14 @@ export const followShow = (showId) => (dispatch, getState) => {
   dispatch(saveRecord('follows', { showId, followedAt: new Date().toISOString() }))
 }
 
+/** Follows the show of a feed that the listener typed. Resolves it, or rejects with an ApiError. */
+export const followFeedUrl = (feedUrl) => async (dispatch) => {
+  const show = await dispatch(addShowByFeedUrl(feedUrl))
+  dispatch(followShow(show.id))
+  dispatch(showNotice({ messageKey: 'podcasts.follow.added', values: { title: show.title } }))
+  return show
+}
+
 const unfollowShow = (showId) => (dispatch, getState) => {
   const follow = selectRecord(getState(), 'follows', showId)
   const title = selectShow(getState(), showId)?.title
@@ -23,7 +37,7 @@ const unfollowShow = (showId) => (dispatch, getState) => {
     showNotice({
       messageKey: title ? 'podcasts.follow.removed' : 'podcasts.follow.removedUntitled',
       values: { title },
-      action: { labelKey: 'podcasts.follow.undo', action: saveRecord('follows', follow) }
+      action: { labelKey: 'general.undo', action: saveRecord('follows', follow) }
     })
   )
 }

@@ -1,3 +1,3 @@
-export { followShow, refreshFollowedShows, toggleFollow } from './followActions'
+export { followFeedUrl, followShow, refreshFollowedShows, toggleFollow } from './followActions'
 export { selectFollowedShowIds, selectIsFollowing, selectLatestEpisodes } from './followSelectors'
 export { startFollowsListeners } from './followsListeners'

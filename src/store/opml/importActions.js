@@ -3,7 +3,7 @@ import { nanoid } from '@reduxjs/toolkit'
 import { MAX_OPML_BYTES, parseOpml } from '../../tools/opml'
 import { followShow } from '../follows'
 import { addShowByFeedUrl } from '../podcasts'
-import { showNotice } from '../ui'
+import { requestNavigation, showNotice } from '../ui'
 
 import {
   feedFailed,
@@ -14,7 +14,7 @@ import {
   selectOpmlImport
 } from './opmlSlice'
 
-// iOS opens at most six HTTP/1.1 connections to a host and OkHttp five; browsing keeps one.
+// OkHttp runs five requests to a host at a time, and browsing needs one of them.
 const CONCURRENT_REQUEST_COUNT = 4
 
 const importFeeds = (feeds, previousFollowedCount) => async (dispatch, getState) => {
@@ -64,6 +64,7 @@ export const importOpmlFile =
       dispatch(fileRejected(error.code ?? 'unreadable'))
       return
     }
+    dispatch(requestNavigation({ name: 'OpmlImport' }))
     await dispatch(importFeeds(feeds, 0))
   }
 

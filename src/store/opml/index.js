@@ -1,9 +1,3 @@
 export { exportOpmlFile } from './exportActions'
 export { importOpmlFile, retryFailedFeeds } from './importActions'
-export {
-  default,
-  dismissOpmlImport,
-  selectOpmlFileErrorCode,
-  selectOpmlImport,
-  stopOpmlImport
-} from './opmlSlice'
+export { default, selectOpmlFileErrorCode, selectOpmlImport, stopOpmlImport } from './opmlSlice'

@@ -34,8 +34,7 @@ const opmlSlice = createSlice({
     /** Shows that are already followed stay followed. */
     stopOpmlImport(state) {
       if (state.currentImport?.status === 'running') state.currentImport.status = 'stopped'
-    },
-    dismissOpmlImport: () => initialState
+    }
   },
   extraReducers(builder) {
     builder.addCase(profileCleared, () => initialState)
@@ -43,7 +42,6 @@ const opmlSlice = createSlice({
 })
 
 export const {
-  dismissOpmlImport,
   feedFailed,
   feedImported,
   fileRejected,

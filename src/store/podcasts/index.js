@@ -12,11 +12,12 @@ export {
   selectEpisodeDetails,
   selectEpisodes,
   selectFacets,
+  selectIsShowShareable,
   selectList,
   selectRequest,
   selectShow,
   selectShows,
   showsReceived
 } from './podcastsSlice'
-
-export function startPodcastsListeners() {}
+export { startPodcastsListeners } from './podcastsListeners'
+export { searchCachedShows } from './searchCachedShows'

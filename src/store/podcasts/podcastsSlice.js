@@ -144,6 +144,9 @@ export const selectEpisode = (state, episodeId) => state.podcasts.episodes[episo
 export const selectEpisodeDetails = (state, episodeId) => state.podcasts.episodeDetails[episodeId]
 export const selectFacets = (state) => state.podcasts.directory[FACETS_KEY]
 
+/** A link to an episode of an unlisted show would give away its feed URL, which can be private. */
+export const selectIsShowShareable = (state, showId) => selectShow(state, showId)?.isListed === true
+
 /** @returns {CachedList | undefined} */
 export const selectList = (state, key) => state.podcasts.lists[key]
 

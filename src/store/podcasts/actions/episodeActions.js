@@ -4,16 +4,23 @@ import { episodeDetailsLoaded, selectEpisode, selectShow } from '../podcastsSlic
 import { sendQuery, trackRequest } from './requests'
 
 /** Caches and resolves the server's EpisodeDetails, or rejects with an ApiError. */
-export const fetchEpisodeDetails = (episodeId) => async (dispatch) => {
-  const details = await dispatch(sendQuery('getEpisode', { id: episodeId }))
-  dispatch(episodeDetailsLoaded(details))
-  return details
-}
+const fetchEpisodeDetails =
+  (episodeId, retryCount = 0) =>
+  async (dispatch) => {
+    const details = await dispatch(sendQuery('getEpisode', { id: episodeId }))
+    dispatch(episodeDetailsLoaded({ ...details, retryCount }))
+    return details
+  }
 
-/** Never rejects: a failure is recorded under the key of the episode's details. */
-export const refreshEpisodeDetails = (episodeId) => (dispatch) =>
+/**
+ * Loads notes and chapters. Never rejects: a failure is recorded under the key of the details.
+ * `retryCount` counts the earlier replies in which the chapters were pending.
+ */
+export const refreshEpisodeDetails = (episodeId, retryCount) => (dispatch) =>
   dispatch(
-    trackRequest(getEpisodeDetailsKey(episodeId), () => dispatch(fetchEpisodeDetails(episodeId)))
+    trackRequest(getEpisodeDetailsKey(episodeId), () =>
+      dispatch(fetchEpisodeDetails(episodeId, retryCount))
+    )
   )
 
 /**

@@ -1,4 +1,5 @@
 import { sendMutation } from '../../apis'
+import { zAddShowRequest } from '../../apis/generated/schemas'
 import { FACETS_KEY, getEpisodeListKey, getNextPageKey, getShowListKey } from '../cacheKeys'
 import { PAGE_SIZE } from '../planEviction'
 import {
@@ -93,7 +94,10 @@ export const searchShows = (query) => async (dispatch) => {
 
 /** Resolves the show of a feed, which the server fetches if it is new, or rejects with an ApiError. */
 export const addShowByFeedUrl = (feedUrl) => async (dispatch) => {
-  const show = await dispatch(sendMutation('addShow', { addShowRequest: { feedUrl } }))
+  const { data: addShowRequest } = zAddShowRequest.safeParse({ feedUrl: feedUrl.trim() })
+  if (!addShowRequest) throw { code: 'feed_url_invalid' }
+
+  const show = await dispatch(sendMutation('addShow', { addShowRequest }))
   dispatch(showsReceived([show]))
   return show
 }

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { followFeedUrl } from '../../../store/follows'
+import { KcButton, KcTextField } from '../../../ui'
+import { formatFeedError } from '../../components/podcasts'
+
+export function FeedUrlForm({ initialFeedUrl }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const [feedUrl, setFeedUrl] = useState(initialFeedUrl)
+  const [errorMessage, setErrorMessage] = useState(null)
+  const [isLoading, setIsLoading] = useState(false)
+
+  async function handleSubmit() {
+    if (isLoading) return
+    setErrorMessage(null)
+    setIsLoading(true)
+    try {
+      const show = await dispatch(followFeedUrl(feedUrl))
+      // A slow publisher can take a minute, and the listener may have left by then.
+      if (navigation.isFocused()) navigation.replace('Show', { showId: show.id })
+    } catch (error) {
+      setErrorMessage(formatFeedError(error.code))
+    } finally {
+      setIsLoading(false)
+    }
+  }
+
+  function handleChangeText(text) {
+    setFeedUrl(text)
+    setErrorMessage(null)
+  }
+
+  return (
+    <View className="gap-4 p-4 pt-5">
+      <KcTextField
+        label={t('podcasts.addFeed.label')}
+        hint={t('podcasts.addFeed.hint')}
+        error={errorMessage}
+        placeholder={t('podcasts.addFeed.placeholder')}
+        value={feedUrl}
+        inputMode="url"
+        enterKeyHint="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      <KcButton
+        icon="plus"
+        title={t('podcasts.addFeed.submit')}
+        isLoading={isLoading}
+        onPress={handleSubmit}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { colors, gradients } from '../../../styles'
+import { formatPublicationDate } from '../../../tools/formatEpisode'
+import { KcButton, KcGradient, KcIcon, KcText } from '../../../ui'
+import {
+  EpisodeActionSheet,
+  EpisodeArtwork,
+  EpisodeProgress,
+  useEpisodePlayback,
+  useEpisodeProgress
+} from '../../components/podcasts'
+
+export function EpisodeHeader({ episode, show }) {
+  const { t } = useTranslation()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const { isPlaying, togglePlayback } = useEpisodePlayback(episode.id)
+  const progress = useEpisodeProgress(episode)
+  const playKey = progress.ratio === null ? 'play' : 'resume'
+
+  return (
+    <View className="border-b border-divider">
+      <KcGradient stops={gradients.pageHeader} />
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-4">
+          <EpisodeArtwork episode={episode} show={show} size={80} />
+          <View className="flex-1 gap-0.5">
+            <KcText variant="overline" tone="overline">
+              {formatPublicationDate(episode.publishedAt)}
+            </KcText>
+            {show ? <ShowLink show={show} /> : null}
+            <EpisodeProgress progress={progress} />
+          </View>
+        </View>
+        <KcText role="heading" variant="title" className="text-left">
+          {episode.title}
+        </KcText>
+        <View className="max-w-[480px] flex-row flex-wrap gap-2.5">
+          <KcButton
+            icon={isPlaying ? 'pause' : 'play'}
+            title={t(`podcasts.episode.${isPlaying ? 'pause' : playKey}`)}
+            className="grow basis-[130px]"
+            onPress={togglePlayback}
+          />
+          <KcButton
+            variant="secondary"
+            icon="dots-horizontal"
+            title={t('podcasts.episode.options')}
+            className="grow basis-[130px]"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </View>
+      </View>
+      {isMenuOpen ? (
+        <EpisodeActionSheet episodeId={episode.id} onDismiss={() => setIsMenuOpen(false)} />
+      ) : null}
+    </View>
+  )
+}
+
+function ShowLink({ show }) {
+  const navigation = useNavigation()
+
+  return (
+    <Pressable
+      role="link"
+      aria-label={show.title}
+      hitSlop={12}
+      className="flex-row items-center active:opacity-60"
+      onPress={() => navigation.navigate('Show', { showId: show.id }, { pop: true })}
+    >
+      <KcText variant="rowTitle" numberOfLines={2} className="shrink text-left">
+        {show.title}
+      </KcText>
+      <KcIcon name="chevron-right" size={20} color={colors.amber} />
+    </Pressable>
+  )
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectNowPlaying } from '../../../store/player'
+import { KcArtwork, KcGlass, KcText } from '../../../ui'
+
+import { ChapterMarks } from './ChapterMarks'
+import { DialSubtitle } from './DialSubtitle'
+import { Scrubber } from './Scrubber'
+
+const MIN_ARTWORK_SIZE = 48
+const MAX_ARTWORK_SIZE = 420
+
+/** The glass of the player. The artwork takes the height that the texts and the scale leave. */
+export function EpisodeDial({ episodeId, isCompact }) {
+  const { title, subtitle, artworkUrl, showId } = useSelector(selectNowPlaying)
+  const [artworkArea, setArtworkArea] = useState({ width: 0, height: 0 })
+  const artworkSize = Math.floor(Math.min(artworkArea.width, artworkArea.height, MAX_ARTWORK_SIZE))
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen that another one covers can report an empty layout.
+    if (layout.width > 0) setArtworkArea({ width: layout.width, height: layout.height })
+  }
+
+  return (
+    <KcGlass className="grow">
+      <View className={`grow px-4 ${isCompact ? 'pb-1.5 pt-2.5' : 'pb-3 pt-5'}`}>
+        <View className={`min-h-px grow ${isCompact ? 'mb-1' : 'mb-3'}`} onLayout={handleLayout}>
+          {artworkSize >= MIN_ARTWORK_SIZE ? (
+            <View className="absolute inset-0 items-center justify-center">
+              <KcArtwork
+                id={showId ?? episodeId}
+                title={subtitle}
+                uri={artworkUrl}
+                size={artworkSize}
+              />
+            </View>
+          ) : null}
+        </View>
+        <KcText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          tone="glow"
+          isOnHardware
+          numberOfLines={2}
+          className="text-center"
+        >
+          {title}
+        </KcText>
+        <DialSubtitle episodeId={episodeId} showId={showId} showTitle={subtitle} />
+        <ChapterMarks width={artworkArea.width} />
+        <Scrubber width={artworkArea.width} />
+      </View>
+    </KcGlass>
+  )
+}

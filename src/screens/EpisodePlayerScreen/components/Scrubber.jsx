@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { useDispatch, useSelector } from 'react-redux'
+
+import {
+  seekTo,
+  selectDurationSec,
+  selectPositionSec,
+  SKIP_BACKWARD_SEC,
+  SKIP_FORWARD_SEC,
+  skipBy
+} from '../../../store/player'
+import { formatClockTime } from '../../../tools/formatTime'
+import { KcText, KcTickScale } from '../../../ui'
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+
+/** The only part of the player that renders on each position update. It seeks on release. */
+export function Scrubber({ width }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const playerPositionSec = useSelector(selectPositionSec)
+  const durationSec = useSelector(selectDurationSec)
+  const [draggedPositionSec, setDraggedPositionSec] = useState(null)
+  const positionSec = draggedPositionSec ?? playerPositionSec
+  const hasDuration = durationSec > 0
+
+  const getPositionSec = ({ x }) => Math.min(1, Math.max(0, x / width)) * durationSec
+  const handleDrag = (event) => setDraggedPositionSec(getPositionSec(event))
+
+  const panGesture = usePanGesture({
+    testID: 'scrubber-gesture',
+    enabled: hasDuration && width > 0,
+    minDistance: 0,
+    runOnJS: true,
+    onBegin: handleDrag,
+    onUpdate: handleDrag,
+    onFinalize: (event) => {
+      if (!event.canceled) dispatch(seekTo(getPositionSec(event)))
+      setDraggedPositionSec(null)
+    }
+  })
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+    dispatch(skipBy(actionName === 'increment' ? SKIP_FORWARD_SEC : -SKIP_BACKWARD_SEC))
+  }
+
+  const elapsed = formatClockTime(positionSec)
+  const total = formatClockTime(durationSec)
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('podcasts.player.scrubber-a11y')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationSec)}
+        aria-valuenow={Math.floor(Math.min(positionSec, durationSec))}
+        aria-valuetext={
+          hasDuration ? t('podcasts.player.position-a11y', { elapsed, total }) : elapsed
+        }
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+      >
+        <KcTickScale width={width} ratio={hasDuration ? positionSec / durationSec : 0} />
+        <View className="select-none flex-row justify-between">
+          <KcText variant="label" tone="glow" isOnHardware>
+            {elapsed}
+          </KcText>
+          {hasDuration ? (
+            <KcText variant="label" tone="glow" isOnHardware>
+              {`−${formatClockTime(durationSec - Math.floor(positionSec))}`}
+            </KcText>
+          ) : null}
+        </View>
+      </View>
+    </GestureDetector>
+  )
+}

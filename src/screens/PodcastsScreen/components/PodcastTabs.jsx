@@ -1,0 +1,48 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'react-redux'
+
+import { selectFollowedShowIds } from '../../../store/follows'
+import { KcTabBar } from '../../../ui'
+import { DirectoryGrid } from '../../components/podcasts'
+
+import { FacetList } from './FacetList'
+import { FollowingTab } from './FollowingTab'
+
+const Tab = createMaterialTopTabNavigator()
+
+const SCREEN_OPTIONS = { lazy: true }
+
+export const PodcastTabs = memo(function PodcastTabs() {
+  const store = useStore()
+  const [initialTabName] = useState(() =>
+    selectFollowedShowIds(store.getState()).length > 0 ? 'following' : 'discover'
+  )
+
+  return (
+    <Tab.Navigator
+      initialRouteName={initialTabName}
+      backBehavior="none"
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <PodcastTabBar {...props} />}
+    >
+      <Tab.Screen name="following" component={FollowingTab} />
+      <Tab.Screen name="discover">{() => <DirectoryGrid />}</Tab.Screen>
+      <Tab.Screen name="categories">{() => <FacetList field="category" />}</Tab.Screen>
+      <Tab.Screen name="regions">{() => <FacetList field="region" />}</Tab.Screen>
+    </Tab.Navigator>
+  )
+})
+
+function PodcastTabBar({ state, navigation }) {
+  const { t } = useTranslation()
+
+  return (
+    <KcTabBar
+      tabs={state.routes.map(({ name }) => ({ id: name, title: t(`podcasts.tabs.${name}`) }))}
+      selectedId={state.routes[state.index].name}
+      onSelect={(name) => navigation.navigate(name)}
+    />
+  )
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectIsFollowing, toggleFollow } from '../../../store/follows'
+import { gradients } from '../../../styles'
+import { KcArtwork, KcButton, KcGradient, KcText } from '../../../ui'
+import { usePane } from '../../components'
+
+import { ShowDescription } from './ShowDescription'
+
+const MIN_WIDE_WIDTH = 560
+const MIN_REGULAR_WIDTH = 360
+
+function useHeaderLayout() {
+  const { width, isShort } = usePane()
+  const isWide = width >= MIN_WIDE_WIDTH
+
+  if (isWide && !isShort) return { isWide, artworkSize: 184 }
+  return { isWide, artworkSize: width >= MIN_REGULAR_WIDTH ? 118 : 96 }
+}
+
+function HeaderFrame({ children }) {
+  return (
+    <View className="border-b border-divider">
+      <KcGradient stops={gradients.pageHeader} />
+      <View className="gap-3 p-4">{children}</View>
+    </View>
+  )
+}
+
+export function ShowHeader({ show }) {
+  const { t } = useTranslation()
+  const { isWide, artworkSize } = useHeaderLayout()
+  const episodeCountText = t('podcasts.show.episodeCount', { count: show.episodeCount })
+
+  const details = (
+    <>
+      <ShowDescription show={show} />
+      <View className={`flex-row flex-wrap gap-2.5 ${isWide ? 'max-w-[400px]' : ''}`}>
+        <FollowButton showId={show.id} />
+      </View>
+    </>
+  )
+
+  return (
+    <HeaderFrame>
+      <View className={`flex-row gap-4 ${isWide ? 'items-start' : 'items-center'}`}>
+        <KcArtwork id={show.id} title={show.title} uri={show.artworkUrl} size={artworkSize} />
+        <View className="flex-1 gap-3">
+          <View className="gap-0.5">
+            <KcText variant="overline" tone="overline">
+              {show.category}
+            </KcText>
+            <KcText role="heading" variant="title" numberOfLines={4} className="text-left">
+              {show.title}
+            </KcText>
+            <KcText variant="caption" tone="secondary" numberOfLines={3} className="text-left">
+              {[show.publisher, episodeCountText].filter(Boolean).join(' · ')}
+            </KcText>
+          </View>
+          {isWide ? details : null}
+        </View>
+      </View>
+      {isWide ? null : details}
+    </HeaderFrame>
+  )
+}
+
+function FollowButton({ showId }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const isFollowing = useSelector((state) => selectIsFollowing(state, showId))
+
+  return (
+    <KcButton
+      variant={isFollowing ? 'secondary' : 'primary'}
+      icon={isFollowing ? 'check' : 'plus'}
+      title={t(isFollowing ? 'podcasts.follow.following' : 'podcasts.follow.follow')}
+      aria-selected={isFollowing}
+      className="grow basis-[130px]"
+      onPress={() => dispatch(toggleFollow(showId))}
+    />
+  )
+}
+
+export function ShowHeaderSkeleton() {
+  const { artworkSize } = useHeaderLayout()
+
+  return (
+    <HeaderFrame>
+      <View className="flex-row items-center gap-4">
+        <View
+          className="rounded-xl bg-raised"
+          style={{ width: artworkSize, height: artworkSize }}
+        />
+        <View className="flex-1 gap-3">
+          <View className="h-5 w-3/4 rounded bg-raised" />
+          <View className="h-3 w-1/2 rounded bg-raised" />
+        </View>
+      </View>
+    </HeaderFrame>
+  )
+}

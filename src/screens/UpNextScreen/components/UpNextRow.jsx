@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectDownloadedEpisode } from '../../../store/downloads'
+import { refreshEpisodeDetails } from '../../../store/podcasts'
+import { selectEpisodePosition } from '../../../store/positions'
+import { selectIsOnline } from '../../../store/runtime'
+import { selectIsAirplaneModeOn } from '../../../store/settings'
+import { describeProgress } from '../../../tools/formatEpisode'
+import { KcArtwork, KcIconButton, KcListRow } from '../../../ui'
+import { EpisodeActionSheet, useEpisode, useEpisodePlayback } from '../../components/podcasts'
+
+/** A tap plays the episode. Every row has two lines, because the list needs one row height. */
+export function UpNextRow({ episodeId, handle }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const { episode, show } = useEpisode(episodeId)
+  const { isCurrent, togglePlayback } = useEpisodePlayback(episodeId)
+  const position = useSelector((state) => selectEpisodePosition(state, episodeId))
+  const isBlocked = useSelector(
+    (state) => selectIsAirplaneModeOn(state) && !selectDownloadedEpisode(state, episodeId)
+  )
+  const needsLoad = useSelector(selectIsOnline) && !episode
+
+  // Full storage evicts the whole cache, including queued episodes.
+  useEffect(() => {
+    if (needsLoad) dispatch(refreshEpisodeDetails(episodeId))
+  }, [dispatch, episodeId, needsLoad])
+
+  const title = episode?.title ?? t('podcasts.episode.unknown')
+  const status = isBlocked
+    ? t('podcasts.episode.notDownloaded')
+    : describeProgress(episode?.durationSec ?? 0, position).text
+
+  return (
+    <>
+      <KcListRow
+        title={title}
+        subtitle={[status, show?.title].filter(Boolean).join(' · ') || ' '}
+        isActive={isCurrent}
+        isDimmed={isBlocked}
+        leading={
+          <KcArtwork id={show?.id ?? episodeId} uri={episode?.artworkUrl || show?.artworkUrl} />
+        }
+        trailing={
+          <>
+            <KcIconButton
+              icon="dots-vertical"
+              size={20}
+              label={t('podcasts.episode.options-a11y', { title })}
+              onPress={() => setIsMenuOpen(true)}
+            />
+            {handle}
+          </>
+        }
+        onPress={togglePlayback}
+      />
+      {isMenuOpen ? (
+        <EpisodeActionSheet episodeId={episodeId} onDismiss={() => setIsMenuOpen(false)} />
+      ) : null}
+    </>
+  )
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectUpNextEpisodeIds } from '../../../store/upNext'
+import { colors } from '../../../styles'
+import { formatPublicationDate } from '../../../tools/formatEpisode'
+import { KcArtwork, KcIcon, KcIconButton, KcListRow, KcPlayButton } from '../../../ui'
+
+import { EpisodeActionSheet } from './EpisodeActionSheet'
+import { EpisodeProgress, useEpisodeProgress } from './EpisodeProgress'
+import { useEpisodePlayback } from './useEpisode'
+
+const ARTWORK_SIZE = 56
+
+/** Opens the episode's page. With `show`, as in a list of several shows, it has artwork too. */
+export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const { isCurrent, isPlaying, togglePlayback } = useEpisodePlayback(episode.id)
+  const progress = useEpisodeProgress(episode)
+  const isQueued = useSelector((state) => selectUpNextEpisodeIds(state).includes(episode.id))
+
+  const { title } = episode
+  const overline = [formatPublicationDate(episode.publishedAt), show?.title]
+    .filter(Boolean)
+    .join(' · ')
+  const idleIcon = progress.isPlayed ? 'check' : 'play'
+
+  return (
+    <>
+      <KcListRow
+        overline={overline}
+        title={title}
+        titleLineCount={2}
+        aria-label={[title, overline, progress.text, isQueued && t('podcasts.upNext.queued-a11y')]
+          .filter(Boolean)
+          .join(', ')}
+        isActive={isCurrent}
+        isDimmed={progress.isPlayed}
+        leading={show ? <EpisodeArtwork episode={episode} show={show} size={ARTWORK_SIZE} /> : null}
+        trailing={
+          <View className="flex-row pr-2">
+            <KcIconButton
+              icon="dots-vertical"
+              size={20}
+              label={t('podcasts.episode.options-a11y', { title })}
+              onPress={() => setIsMenuOpen(true)}
+            />
+            <KcPlayButton
+              icon={isPlaying ? 'pause' : idleIcon}
+              label={t(`podcasts.episode.${isPlaying ? 'pause' : 'play'}-a11y`, { title })}
+              isActive={isPlaying}
+              onPress={togglePlayback}
+            />
+          </View>
+        }
+        onPress={() => navigation.navigate('EpisodeNotes', { episodeId: episode.id })}
+        onLongPress={() => setIsMenuOpen(true)}
+      >
+        <EpisodeProgress progress={progress}>
+          {isQueued ? <KcIcon name="playlist-play" size={18} color={colors.amber} /> : null}
+        </EpisodeProgress>
+      </KcListRow>
+      {isMenuOpen ? (
+        <EpisodeActionSheet episodeId={episode.id} onDismiss={() => setIsMenuOpen(false)} />
+      ) : null}
+    </>
+  )
+})
+
+export function EpisodeArtwork({ episode, show, size }) {
+  return (
+    <KcArtwork
+      id={episode.showId}
+      title={show?.title}
+      uri={episode.artworkUrl || show?.artworkUrl}
+      size={size}
+    />
+  )
+}

@@ -1,0 +1,19 @@
+import { findChapterIndex } from '../../tools/chapters'
+import { selectCurrentEpisodeId, selectPositionSec } from '../player'
+import { selectEpisodeDetails } from '../podcasts'
+
+const NO_CHAPTERS = []
+
+/** `{ startSec, title }` entries in order. Empty until the episode's details have loaded. */
+export const selectChapters = (state, episodeId) =>
+  selectEpisodeDetails(state, episodeId)?.chapters ?? NO_CHAPTERS
+
+export const selectCurrentChapters = (state) => selectChapters(state, selectCurrentEpisodeId(state))
+
+/** -1 when no chapter is playing. */
+export const selectCurrentChapterIndex = (state) =>
+  findChapterIndex(selectCurrentChapters(state), selectPositionSec(state))
+
+/** Undefined when no chapter is playing. Its identity changes only at a chapter boundary. */
+export const selectCurrentChapter = (state) =>
+  selectCurrentChapters(state)[selectCurrentChapterIndex(state)]

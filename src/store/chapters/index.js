@@ -1,0 +1,2 @@
+export { startChaptersListeners } from './chaptersListeners'
+export * from './chapterSelectors'

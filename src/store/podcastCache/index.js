@@ -1,0 +1,1 @@
+export { startPodcastCacheListeners } from './podcastCacheListeners'
