@@ -1,5 +1,6 @@
 import { startAccountListeners } from './account'
 import { startBriefListeners } from './brief'
+import { startChaptersListeners } from './chapters'
 import { startCrashesListeners } from './crashes'
 import { startDownloadRulesListeners } from './downloadRules'
 import { startDownloadsListeners } from './downloads'
@@ -7,6 +8,7 @@ import { startFollowsListeners } from './follows'
 import { startHistoryListeners } from './history'
 import { startPersistenceListeners } from './persistence'
 import { startPlayerListeners } from './player'
+import { startPodcastCacheListeners } from './podcastCache'
 import { startPodcastsListeners } from './podcasts'
 import { startPositionsListeners } from './positions'
 import { startPresetsListeners } from './presets'
@@ -17,6 +19,7 @@ import { startUpNextListeners } from './upNext'
 export function startAppListeners(startListening) {
   startAccountListeners(startListening)
   startBriefListeners(startListening)
+  startChaptersListeners(startListening)
   startCrashesListeners(startListening)
   startDownloadRulesListeners(startListening)
   startDownloadsListeners(startListening)
@@ -24,6 +27,7 @@ export function startAppListeners(startListening) {
   startHistoryListeners(startListening)
   startPersistenceListeners(startListening)
   startPlayerListeners(startListening)
+  startPodcastCacheListeners(startListening)
   startPodcastsListeners(startListening)
   startPositionsListeners(startListening)
   startPresetsListeners(startListening)

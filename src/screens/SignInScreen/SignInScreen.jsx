@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import {
@@ -11,7 +10,6 @@ import {
   selectHasValidSession
 } from '../../store/account'
 import { ListScreen } from '../components'
-import { AccountPage } from '../components/account'
 
 import { EmailLinkStep } from './components/EmailLinkStep'
 import { EmailSentStep } from './components/EmailSentStep'
@@ -33,9 +31,7 @@ export default function SignInScreen() {
 
   return (
     <ListScreen title={t('account.signIn.title')}>
-      <AccountPage>
-        <View className="px-4 pt-5">{hasValidSession ? null : <CurrentStep />}</View>
-      </AccountPage>
+      {hasValidSession ? null : <CurrentStep />}
     </ListScreen>
   )
 }

@@ -42,7 +42,7 @@ function RecordCount({ type, labelKey }) {
 
   return (
     <View accessible className="flex-1 flex-row items-baseline justify-center gap-2">
-      <KcText variant="numeral" tone="glow" isOnHardware>
+      <KcText variant="heading" tone="glow" isOnHardware>
         {count}
       </KcText>
       <KcText variant="overline" tone="glow" isOnHardware>

@@ -10,7 +10,7 @@ import {
 } from '../../../store/account'
 import { colors } from '../../../styles'
 import { KcButton } from '../../../ui'
-import { InlineError } from '../../components/account'
+import { AccountPage, InlineError } from '../../components/account'
 
 import { StepHeader } from './StepHeader'
 
@@ -22,7 +22,7 @@ export function EmailLinkStep({ link }) {
   const error = useSelector(selectSignInError)
 
   return (
-    <View className="gap-5">
+    <AccountPage className="gap-5 px-4 pt-5">
       {link.email ? (
         <StepHeader
           icon="account-question-outline"
@@ -56,6 +56,6 @@ export function EmailLinkStep({ link }) {
           />
         </View>
       )}
-    </View>
+    </AccountPage>
   )
 }

@@ -10,7 +10,7 @@ import {
   sendEmailLink
 } from '../../../store/account'
 import { KcButton } from '../../../ui'
-import { InlineError } from '../../components/account'
+import { AccountPage, InlineError } from '../../components/account'
 
 import { StepHeader } from './StepHeader'
 
@@ -23,7 +23,7 @@ export function EmailSentStep({ request }) {
   const error = useSelector(selectSignInError)
 
   return (
-    <View className="gap-5">
+    <AccountPage className="gap-5 px-4 pt-5">
       <StepHeader
         icon="email-fast-outline"
         overline={t('account.signIn.sentTo')}
@@ -41,7 +41,7 @@ export function EmailSentStep({ request }) {
           onPress={() => dispatch(emailSignInCancelled())}
         />
       </View>
-    </View>
+    </AccountPage>
   )
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -13,10 +13,11 @@ import {
 } from '../../../store/account'
 import { KcButton, KcText, KcTextField } from '../../../ui'
 import { useConfig, useDevice } from '../../components'
-import { InlineError, SignInPitch, getErrorKeys } from '../../components/account'
+import { AccountPage, InlineError, SignInPitch, getErrorKeys } from '../../components/account'
 
 import { ProviderButton } from './ProviderButton'
 
+const FORM_TOP_MARGIN = 8
 const SIGN_IN_ACTIONS = { apple: signInWithApple, google: signInWithGoogle }
 
 export function MethodStep() {
@@ -28,11 +29,25 @@ export function MethodStep() {
   const step = useSelector(selectSignInStep)
   const error = useSelector(selectSignInError)
   const [email, setEmail] = useState(expiredAccount?.email ?? '')
+  const pageRef = useRef(null)
+  const emailFieldRef = useRef(null)
+  const emailFormTopRef = useRef(0)
+
+  // The keyboard shrinks the page, and iOS does not scroll the focused field back into view.
+  function revealEmailField() {
+    if (emailFieldRef.current?.isFocused())
+      pageRef.current.scrollTo({ y: emailFormTopRef.current - FORM_TOP_MARGIN })
+  }
 
   const handleSendLink = () => dispatch(sendEmailLink(email))
 
   return (
-    <View className="gap-5">
+    <AccountPage
+      className="gap-5 px-4 pt-5"
+      ref={pageRef}
+      onLayout={revealEmailField}
+      onContentSizeChange={revealEmailField}
+    >
       {expiredAccount ? <ExpiredPitch email={expiredAccount.email} /> : <SignInPitch />}
       {error && error.step !== 'email' ? <InlineError code={error.code} /> : null}
       {providers.length > 0 ? (
@@ -55,29 +70,34 @@ export function MethodStep() {
           </View>
         </View>
       ) : null}
-      <KcTextField
-        label={t('account.signIn.emailLabel')}
-        placeholder={t('account.signIn.emailPlaceholder')}
-        hint={t('account.signIn.noPassword')}
-        error={error?.step === 'email' ? t(getErrorKeys(error.code)) : null}
-        value={email}
-        onChangeText={setEmail}
-        onSubmitEditing={handleSendLink}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        className="-mt-2"
-      />
-      <KcButton
-        icon="email-outline"
-        title={t('account.signIn.sendLink')}
-        isLoading={step === 'email'}
-        disabled={step !== null && step !== 'email'}
-        onPress={handleSendLink}
-      />
-    </View>
+      <View
+        className="-mt-2 gap-5"
+        onLayout={({ nativeEvent }) => (emailFormTopRef.current = nativeEvent.layout.y)}
+      >
+        <KcTextField
+          ref={emailFieldRef}
+          label={t('account.signIn.emailLabel')}
+          placeholder={t('account.signIn.emailPlaceholder')}
+          hint={t('account.signIn.noPassword')}
+          error={error?.step === 'email' ? t(getErrorKeys(error.code)) : null}
+          value={email}
+          onChangeText={setEmail}
+          onSubmitEditing={handleSendLink}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+        />
+        <KcButton
+          icon="email-outline"
+          title={t('account.signIn.sendLink')}
+          isLoading={step === 'email'}
+          disabled={step !== null && step !== 'email'}
+          onPress={handleSendLink}
+        />
+      </View>
+    </AccountPage>
   )
 }
 

@@ -11,10 +11,10 @@ export function StepHeader({ icon, overline, readout, needleRatio, title, messag
       <DialWindow needleRatio={needleRatio}>
         <View className="items-center gap-1">
           <KcIcon name={icon} size={40} color={colors.glow} />
-          <KcText variant="overline" tone="dial">
+          <KcText variant="overline" tone="dial" isOnHardware>
             {overline}
           </KcText>
-          <KcText variant="heading" tone="glow" className="max-w-full text-center">
+          <KcText variant="heading" tone="glow" isOnHardware className="max-w-full text-center">
             {readout}
           </KcText>
         </View>

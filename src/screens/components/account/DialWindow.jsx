@@ -4,11 +4,11 @@ import { View } from 'react-native'
 import { KcGlass, KcTickScale } from '../../../ui'
 
 /** A lit dial, with `children` above the scale and `footer` below. `needleRatio` is 0 to 1. */
-export function DialWindow({ needleRatio, footer, children }) {
+export function DialWindow({ needleRatio, footer, className, children }) {
   const [scaleWidth, setScaleWidth] = useState(0)
 
   return (
-    <KcGlass>
+    <KcGlass className={className}>
       <View className="px-4 pb-3 pt-4">
         {children}
         <View
