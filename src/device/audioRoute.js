@@ -2,11 +2,9 @@ import { KilocycleDevice } from 'kilocycle-device'
 
 import { createObservableValue } from './observableValue'
 
-const CAST_ROUTE_TYPES = ['airPlay', 'bluetooth', 'tv']
-
 /**
  * @typedef {object} Route
- * @property {'speaker' | 'wired' | 'car' | 'airPlay' | 'bluetooth' | 'tv'} type
+ * @property {'local' | 'airPlay' | 'bluetooth' | 'tv'} type `local` includes wired outputs and cars.
  * @property {string} name The system's name of the output, such as "Living Room".
  * @property {boolean} isCasting True for the outputs that light the Cast key.
  */
@@ -22,10 +20,10 @@ const CAST_ROUTE_TYPES = ['airPlay', 'bluetooth', 'tv']
 
 /** @returns {AudioRoute} */
 export function createAudioRoute() {
-  const route = createObservableValue({ type: 'speaker', name: '', isCasting: false })
+  const route = createObservableValue({ type: 'local', name: '', isCasting: false })
 
   KilocycleDevice.onAudioRouteChange(({ type, name }) =>
-    route.set({ type, name, isCasting: CAST_ROUTE_TYPES.includes(type) })
+    route.set({ type, name, isCasting: type !== 'local' })
   )
   KilocycleDevice.observeAudioRoute()
 

@@ -15,7 +15,7 @@ import { createObservableValue } from './observableValue'
  * @property {'list' | 'page' | 'item' | 'message'} kind A `list` row opens the list `id` one level
  *   deeper. A `page` row replaces the displayed list by the list `id` on CarPlay, and acts as a
  *   `list` row on Android Auto. An `item` row calls `playItem`. A `message` row does nothing.
- * @property {string} id
+ * @property {string} id Never empty.
  * @property {string} title
  * @property {string} [subtitle]
  * @property {import('./plateRenderer').Artwork} [artwork]
@@ -38,7 +38,7 @@ import { createObservableValue } from './observableValue'
  */
 
 /**
- * Each handler may return a promise. The car shows an error when a list takes more than 8 s.
+ * Each handler may return a promise. The car shows an error when a list takes more than 15 s.
  *
  * @typedef {object} CarHandlers
  * @property {() => CarTab[]} getTabs At most four.
@@ -50,7 +50,7 @@ import { createObservableValue } from './observableValue'
 
 /**
  * @typedef {object} NowPlayingButton
- * @property {string} id
+ * @property {string} id Never empty.
  * @property {string} title
  * @property {'heart' | 'heartFilled' | 'follow' | 'following'} icon
  */
@@ -61,8 +61,8 @@ import { createObservableValue } from './observableValue'
  * @property {() => boolean} isConnected
  * @property {(listener: (isConnected: boolean) => void) => () => void} subscribeToConnection
  * @property {() => void} refreshLists Makes the car request its displayed lists again.
- * @property {(buttons: NowPlayingButton[]) => void} setNowPlayingButtons Android also shows the
- *   buttons in the media notification.
+ * @property {(buttons: NowPlayingButton[]) => void} setNowPlayingButtons At most two. Android
+ *   also shows them in the media notification.
  */
 
 /** @returns {CarDisplay} */

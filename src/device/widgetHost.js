@@ -27,10 +27,10 @@ const MAX_PRESET_COUNT = 4
  */
 
 /**
- * A tap on an item sends `pause` when the snapshot shows the item as playing. Otherwise it sends
- * `resume` from Now Playing, and `playStation` from the other two widgets.
+ * Now Playing sends `togglePlayback`. The other widgets send `toggleStation`, which pauses that
+ * station if it is playing and plays it otherwise. The store decides, since a widget can be stale.
  *
- * @typedef {{ type: 'playStation', stationId: string } | { type: 'resume' | 'pause' }} WidgetAction
+ * @typedef {{ type: 'togglePlayback' } | { type: 'toggleStation', stationId: string }} WidgetAction
  */
 
 /**
@@ -52,7 +52,12 @@ export function createWidgetHost() {
     if (snapshot !== latestSnapshot || snapshotJson === publishedJson) return
 
     publishedJson = snapshotJson
-    await KilocycleIntegrations.publishWidgetSnapshot(snapshotJson)
+    try {
+      await KilocycleIntegrations.publishWidgetSnapshot(snapshotJson)
+    } catch (error) {
+      publishedJson = null
+      throw error
+    }
   }
 
   return {

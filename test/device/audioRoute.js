@@ -1,7 +1,7 @@
 import { createObservableValue } from '../../src/device/observableValue'
 import { createEmitter } from '../../src/tools/createEmitter'
 
-export const SPEAKER_ROUTE = { type: 'speaker', name: 'Speaker', isCasting: false }
+export const SPEAKER_ROUTE = { type: 'local', name: 'Speaker', isCasting: false }
 
 export function createFakeAudioRoute() {
   const route = createObservableValue(SPEAKER_ROUTE)
