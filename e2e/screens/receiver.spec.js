@@ -9,8 +9,8 @@ import {
   savePresets,
   turnWheel
 } from '../support/radio'
-import { SCREEN_SIZES } from '../support/screenSizes'
 import { saveScreenshot } from '../support/screenshots'
+import { SCREEN_SIZES } from '../support/screenSizes'
 
 const LAYOUT_SIZES = Object.keys(SCREEN_SIZES).filter((name) => name !== 'phoneKeyboard')
 const jazzStation = demoStations[2]

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test'
 
 import { buildStation } from '../../test/factories/stations'
 
+import { expectAudioToAdvance, inspectAudio } from './player'
+
 /** Fictional stations, for tests that need fixed names. Each has initials in place of a logo. */
 export const demoStations = [
   ['Radio Lumière', 'Paris', 'FR', ['eclectic'], 48.85, 2.35],
@@ -91,4 +93,12 @@ export async function turnWheel(page, detentCount) {
     await moveToAngle(degrees * Math.sign(detentCount))
   }
   await page.mouse.up()
+}
+
+/** Waits until the browser outputs audio from the mock stream of `stationId`. */
+export async function expectStreamPlaying(page, stationId) {
+  await expect
+    .poll(async () => (await inspectAudio(page)).url)
+    .toMatch(new RegExp(`/streams/${stationId}$`))
+  await expectAudioToAdvance(page)
 }

@@ -70,7 +70,9 @@ function MiniPlayerSubtitle({ subtitle, isEpisode }) {
       className="text-left"
       style={{ fontSize: 13, lineHeight: 17 }}
     >
-      {note?.text ?? [subtitle, remainingText].filter(Boolean).join(' · ')}
+      {note?.isError
+        ? note.text
+        : [note?.text ?? subtitle, remainingText].filter(Boolean).join(' · ')}
     </KcText>
   )
 }

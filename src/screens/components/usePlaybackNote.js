@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { selectCurrentChapter } from '../../store/chapters'
 import {
   selectCurrentItem,
   selectPlayerErrorKey,
@@ -8,27 +9,27 @@ import {
   selectSongTitle
 } from '../../store/player'
 
-/** What the dial says below the title, as `{ icon, text, isError }`, or null when it has no news. */
+/** What the dial says below the title, as `{ icon, text, isError }`, or null. */
 export function usePlaybackNote() {
   const { t } = useTranslation()
   const status = useSelector(selectPlayerStatus)
   const errorKey = useSelector(selectPlayerErrorKey)
   const songTitle = useSelector(selectSongTitle)
+  const chapter = useSelector(selectCurrentChapter)
   const isStation = useSelector((state) => selectCurrentItem(state)?.type === 'station')
 
   switch (status) {
     case 'error':
       return { icon: 'alert-circle-outline', text: t(errorKey), isError: true }
     case 'reconnecting':
-      return { icon: 'sync', text: t('receiver.status.reconnecting') }
+      return { icon: 'sync', text: t('player.reconnecting') }
     case 'loading':
       return {
         icon: 'access-point',
         text: t(isStation ? 'receiver.status.tuning' : 'receiver.status.loading')
       }
-    case 'paused':
-      return isStation ? { icon: 'pause', text: t('receiver.status.paused') } : null
-    default:
-      return songTitle ? { icon: 'music-note', text: songTitle } : null
   }
+  if (status === 'paused' && isStation) return { icon: 'pause', text: t('receiver.status.paused') }
+  if (chapter) return { icon: 'bookmark-outline', text: chapter.title }
+  return songTitle ? { icon: 'music-note', text: songTitle } : null
 }

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsFollowing, toggleFollow } from '../../../store/follows'
 import { selectNowPlaying, selectSleepTimer } from '../../../store/player'
+import { selectIsShowShareable } from '../../../store/podcasts'
 import { selectIsPreset, togglePreset } from '../../../store/presets'
 import { colors } from '../../../styles'
 import { KcMetalButton } from '../../../ui'
@@ -12,14 +13,18 @@ import { PlayPauseButton, ShareSheet } from '../../components'
 
 import { SleepTimerSheet } from './SleepTimerSheet'
 
+// A station or a show that the user added is private, and a story has no link.
+function selectIsNowPlayingShareable(state) {
+  const { station, showId } = selectNowPlaying(state) ?? {}
+  if (station) return !station.isCustom
+  return Boolean(showId) && selectIsShowShareable(state, showId)
+}
+
 export function TransportButtons({ isCompact }) {
   const { t } = useTranslation()
   const nowPlaying = useSelector(selectNowPlaying)
   const hasSleepTimer = useSelector((state) => Boolean(selectSleepTimer(state)))
-  // A link to a station that the user added would open on no other account.
-  const isShareable = nowPlaying?.station
-    ? !nowPlaying.station.isCustom
-    : nowPlaying?.item.type === 'episode'
+  const isShareable = useSelector(selectIsNowPlayingShareable)
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
   const size = isCompact ? 42 : 50
