@@ -27,6 +27,7 @@ export default defineConfig([
   globalIgnores([
     '.cache/',
     'android/',
+    'build/',
     'coverage/',
     'ios/',
     'server/',

@@ -24,6 +24,8 @@ const UNTRANSPILED_NODE_PACKAGES = [
   'tinyqueue'
 ]
 
+const OUTPUT_DIRECTORY_PATTERNS = ['<rootDir>/.cache/', '<rootDir>/build/']
+
 function ignoreAllPackagesExcept(packagePatterns) {
   return [`node_modules/(?!(${packagePatterns.join('|')})/)`]
 }
@@ -32,7 +34,7 @@ const appProject = {
   displayName: 'app',
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/{src,test,modules}/**/*.spec.{js,jsx}'],
-  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  modulePathIgnorePatterns: OUTPUT_DIRECTORY_PATTERNS,
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {
     '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest',
@@ -53,7 +55,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{dev,scripts}/**/*.spec.{js,mjs}'],
-  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  modulePathIgnorePatterns: OUTPUT_DIRECTORY_PATTERNS,
   transform: {
     '^.+\\.m?js$': [
       'babel-jest',

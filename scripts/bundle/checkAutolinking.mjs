@@ -16,9 +16,12 @@ const { stdout } = await execa('react-native', ['config'], {
   preferLocal: true
 })
 const { dependencies } = JSON.parse(stdout)
+const libraryNames = Object.keys(packageManifest.dependencies).filter(
+  (name) => name !== 'react-native'
+)
 
 for (const [platform, hasNativeCode] of Object.entries(HAS_NATIVE_CODE)) {
-  const nativePackageNames = Object.keys(packageManifest.dependencies).filter((name) =>
+  const nativePackageNames = libraryNames.filter((name) =>
     hasNativeCode(path.join(ROOT_DIRECTORY, 'node_modules', name))
   )
   const unlinkedNames = nativePackageNames.filter(
