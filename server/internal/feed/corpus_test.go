@@ -1,12 +1,9 @@
 package feed_test
 
 import (
-	"cmp"
 	"slices"
 	"testing"
 	"time"
-
-	gocmp "github.com/google/go-cmp/cmp"
 
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
@@ -42,9 +39,7 @@ func TestParseAgreesWithCorpus(t *testing.T) {
 			if expected.Newest.Title == "" {
 				actual.Newest.Title = "" // An untitled item gets a derived title, which the corpus does not record.
 			}
-			if diff := gocmp.Diff(expected, actual); diff != "" {
-				t.Errorf("summary mismatch (-expected +actual):\n%s", diff)
-			}
+			assertEqual(t, expected, actual)
 		})
 	}
 }
@@ -65,9 +60,7 @@ func summarizeFeed(parsedFeed feed.Feed) corpusSummary {
 	}
 
 	if len(parsedFeed.Items) > 0 {
-		newest := slices.MaxFunc(parsedFeed.Items, func(a, b feed.Item) int {
-			return cmp.Compare(a.PublishedAt.Unix(), b.PublishedAt.Unix())
-		})
+		newest := slices.MaxFunc(parsedFeed.Items, func(a, b feed.Item) int { return a.PublishedAt.Compare(b.PublishedAt) })
 		summary.Newest = corpusEpisode{newest.Title, newest.AudioURL, newest.DurationSec, newest.PublishedAt}
 	}
 	return summary

@@ -33,7 +33,7 @@ var (
 )
 
 var (
-	htmlPattern = regexp.MustCompile(`(?i)<(?:!doctype\s+html|html|head|body)[\s>]`)
+	htmlPattern = regexp.MustCompile(`(?i)<(?:!doctype\s+html|html|meta|script)[\s>]`)
 	// References to the control characters that XML forbids. Text pasted from a word processor brings them in.
 	controlReferencePattern = regexp.MustCompile(`&#(?:0*(?:[0-8]|1[124-9]|2[0-9]|3[01])|x0*(?:[0-8bcefBCEF]|1[[:xdigit:]]));`)
 )

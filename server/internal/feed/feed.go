@@ -51,12 +51,15 @@ type Item struct {
 	ChaptersURL string
 }
 
-// Parse reads an RSS or Atom document. baseURL resolves relative URLs, and can be nil.
+// Parse reads an RSS or Atom document. baseURL resolves relative URLs; when it is nil, the feed's own links do.
 // A feed without audio is not an error: it has no Items.
 func Parse(body []byte, baseURL *url.URL) (Feed, error) {
 	document, err := parseDocument(body)
 	if err != nil {
 		return Feed{}, err
+	}
+	if baseURL == nil {
+		baseURL, _ = url.Parse(cmp.Or(ResolveURL(document.FeedLink, nil), ResolveURL(document.Link, nil), "https:"))
 	}
 
 	parsedFeed := convertChannel(document, baseURL)

@@ -26,9 +26,11 @@ var (
 // NormalizeURL returns the http or https form of a feed address as a user types it or an OPML file holds it.
 func NormalizeURL(address string) (string, error) {
 	address = strings.TrimSpace(address)
-	defaultScheme := "https://"
 	if appScheme := appSchemePattern.FindString(address); appScheme != "" {
-		address, defaultScheme = address[len(appScheme):], "http://"
+		address = address[len(appScheme):]
+		if !anySchemePattern.MatchString(address) {
+			address = "http://" + address
+		}
 	}
 	if !anySchemePattern.MatchString(address) {
 		// Without this check a single word, a mail address or "mailto:" would pass as a host.
@@ -36,7 +38,7 @@ func NormalizeURL(address string) (string, error) {
 		if !strings.Contains(host, ".") || strings.Contains(host, "@") {
 			return "", ErrInvalidURL
 		}
-		address = defaultScheme + address
+		address = "https://" + address
 	}
 
 	feedURL, _, _ := strings.Cut(ResolveURL(address, nil), "#")

@@ -1,0 +1,102 @@
+package podcast
+
+import (
+	"errors"
+	"net/http"
+	"net/url"
+	"testing"
+
+	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/ratelimit"
+)
+
+const searchPath = "/search"
+
+// setProvider turns the external search on, with a provider that answers with resultsJSON.
+func (f *fixture) setProvider(resultsJSON string) {
+	searchURL, err := url.Parse(f.publisher.ServeBody(searchPath, `{"results": [`+resultsJSON+`]}`) + "?country=de")
+	requireNoError(f.tb, err)
+	f.service.config.SearchURL = *searchURL
+}
+
+func (f *fixture) searchExternally(query string) []ExternalShow {
+	f.tb.Helper()
+	shows, err := f.service.SearchExternalDirectory(f.tb.Context(), query, clientIP)
+	requireNoError(f.tb, err)
+	return shows
+}
+
+func TestExternalSearchSkipsOnlyTheUnusableResults(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider(`
+		{"collectionName": "No feed"},
+		{"collectionName": 404, "feedUrl": "https://b.example/feed"},
+		{"collectionName": "Not a web address", "feedUrl": "javascript:x"},
+		{"collectionName": "Q&amp;A", "artistName": "Studio", "feedUrl": "https://a.example/feed", "artworkUrl100": "https://a.example/a.png"},
+		{"collectionName": "Duplicate", "feedUrl": "https://a.example/feed"}`)
+
+	assertEqual(t, []ExternalShow{
+		{Title: "Q&A", Publisher: "Studio", FeedURL: "https://a.example/feed", ArtworkURL: "https://a.example/a.png"},
+	}, f.searchExternally("qa"))
+}
+
+func TestExternalSearchSendsTheQueryAsOneParameter(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider("")
+
+	f.searchExternally("fish & chips&media=movie")
+
+	expected := url.Values{"country": {"de"}, "limit": {"25"}, "media": {"podcast"}, "term": {"fish & chips&media=movie"}}
+	assertEqual(t, expected, f.publisher.ListRequests(searchPath)[0].URL.Query())
+}
+
+func TestExternalSearchLeavesOutListedShows(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	entry := f.publishEntry("Listed", "Europe", "")
+	f.syncDirectory(entry)
+	f.setProvider(`{"collectionName": "Listed", "feedUrl": "` + entry.FeedURL + `"}`)
+
+	assertEqual(t, 0, len(f.searchExternally("listed")))
+}
+
+func TestExternalSearchStoresNoShow(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider(`{"collectionName": "Found", "feedUrl": "https://a.example/feed"}`)
+
+	f.searchExternally("found")
+
+	assertEqual(t, 0, databasetest.CountRows(t, f.db, "shows"))
+}
+
+func TestExternalSearchReportsAFailingProvider(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider("")
+	f.publisher.ServeStatus(searchPath, http.StatusForbidden)
+
+	_, err := f.service.SearchExternalDirectory(t.Context(), "tides", clientIP)
+
+	assertEqual(t, true, errors.Is(err, ErrProviderUnavailable))
+}
+
+func TestExternalSearchSharesTheQuotaBetweenClients(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider("")
+	f.service.config.SearchRequestsPerMinute = 2
+
+	var exceededRules []string
+	for _, address := range []string{"203.0.113.1", "203.0.113.1", "203.0.113.2", "203.0.113.3"} {
+		_, err := f.service.SearchExternalDirectory(t.Context(), "tides", address)
+		if exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {
+			exceededRules = append(exceededRules, exceeded.Rule.Name)
+		}
+	}
+
+	assertEqual(t, []string{"external_searches_per_ip", "external_searches"}, exceededRules)
+	assertEqual(t, 2, len(f.publisher.ListRequests(searchPath)))
+}
