@@ -158,10 +158,7 @@ export default defineConfig([
     files: ['e2e/**'],
     extends: [playwright.configs['flat/recommended']],
     rules: {
-      'playwright/expect-expect': [
-        'error',
-        { assertFunctionNames: ['saveScreenshot'], assertFunctionPatterns: ['^expect'] }
-      ]
+      'playwright/expect-expect': ['error', { assertFunctionPatterns: ['^expect', '^save'] }]
     }
   }
 ])
