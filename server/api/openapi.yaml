@@ -615,7 +615,8 @@ components:
       description: |
         Records with the schema of the `SyncResult` list of the same name. Each is validated
         separately, so that an invalid one is listed in `rejected` and does not fail the request.
-      items: {}
+      items: { nullable: true }
+      x-go-type: '[]any'
       x-go-type-skip-optional-pointer: true
     SyncRequest:
       type: object

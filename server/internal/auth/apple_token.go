@@ -56,7 +56,7 @@ func (service *Service) storeAppleToken(ctx context.Context, accountID uuid.UUID
 		AccountID:      accountID,
 		Subject:        verified.Subject,
 		ClientID:       verified.ClientID,
-		EncryptedToken: service.tokenCipher.Seal(nil, nil, []byte(refreshToken), nil),
+		EncryptedToken: service.tokenCipher.Seal(nil, nil, []byte(refreshToken), nil), //nolint:gosec // The cipher generates and prepends the nonce.
 	}).Error
 }
 

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/url"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -44,6 +45,10 @@ func (config Config) Validate() error {
 // Parse reads a settings struct from the environment and calls its Validate method, if it has one.
 func Parse[Settings any]() (Settings, error) {
 	settings, err := env.ParseAs[Settings]()
+	if parseErr, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		// The library's message names the struct field, which an operator does not know.
+		err = fmt.Errorf("%s: %w", findVariableName(reflect.TypeFor[Settings](), parseErr), parseErr.Err)
+	}
 	if validator, hasValidator := any(settings).(interface{ Validate() error }); hasValidator && err == nil {
 		err = validator.Validate()
 	}
@@ -51,6 +56,22 @@ func Parse[Settings any]() (Settings, error) {
 		return settings, fmt.Errorf("invalid settings: %w", err)
 	}
 	return settings, nil
+}
+
+// findVariableName returns the variable of the field that failed to parse, or "".
+func findVariableName(settingsType reflect.Type, parseErr env.ParseError) string {
+	for field := range settingsType.Fields() {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		if name == "" && field.Type.Kind() == reflect.Struct {
+			name = findVariableName(field.Type, parseErr)
+		} else if field.Name != parseErr.Name || field.Type != parseErr.Type {
+			continue
+		}
+		if name != "" {
+			return name
+		}
+	}
+	return ""
 }
 
 // validatePublicURL refuses a path because the association files must be at the root of the host.

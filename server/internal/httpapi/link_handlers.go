@@ -9,6 +9,7 @@ import (
 
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/identity"
+	"kilocycle.app/server/internal/podcast"
 )
 
 const (
@@ -18,8 +19,9 @@ const (
 
 // linkHandlers serves what a device gets when a link opens in a browser instead of the app.
 type linkHandlers struct {
-	config LinkConfig
-	auth   *auth.Service
+	config   LinkConfig
+	auth     *auth.Service
+	podcasts *podcast.Service
 }
 
 func (h linkHandlers) registerRoutes(router fiber.Router) {
@@ -42,11 +44,19 @@ func (h linkHandlers) sendStationPage(c fiber.Ctx) error {
 }
 
 func (h linkHandlers) sendEpisodePage(c fiber.Ctx) error {
-	return h.sendItemPage(c, "episode", linkPageData{
-		Indicator: "Podcast",
-		Title:     "An episode is waiting for you",
-		Subtitle:  "Open Kilocycle to listen.",
-	})
+	details, err := h.podcasts.GetEpisode(c.Context(), c.Params("id"))
+	if errors.Is(err, podcast.ErrNotFound) {
+		return SendPage(c.Status(fiber.StatusNotFound), linkPage, linkPageData{Indicator: "Podcast", Title: "This item is no longer available."})
+	}
+	if err != nil {
+		return err
+	}
+	data := linkPageData{Indicator: "Podcast", Title: "An episode is waiting for you", Subtitle: "Open Kilocycle to listen."}
+	// An unlisted show can be a private feed, whose titles must not appear in link previews.
+	if details.Show.IsListed {
+		data.Title, data.Subtitle = details.Episode.Title, details.Show.Title
+	}
+	return h.sendItemPage(c, "episode", data)
 }
 
 func (h linkHandlers) sendItemPage(c fiber.Ctx, itemType string, data linkPageData) error {

@@ -87,6 +87,6 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 			operations.validateRequest,
 		},
 	})
-	linkHandlers{config: config.Links, auth: services.Auth}.registerRoutes(app)
+	linkHandlers{config: config.Links, auth: services.Auth, podcasts: services.Podcasts}.registerRoutes(app)
 	return app, nil
 }
