@@ -1,7 +1,7 @@
 import { buildCatalogIndex, createEmptyIndex } from './catalogIndex'
 import { sortByDistance } from './distance'
 import { describeGroups } from './groups'
-import { searchEntries } from './search'
+import { createStationSearch } from './search'
 
 const POPULAR_STATION_COUNT = 500
 
@@ -13,11 +13,13 @@ const POPULAR_STATION_COUNT = 500
  */
 export function createCatalog(loadStations) {
   let index = createEmptyIndex()
+  let searchStations = createStationSearch(index.searchEntries)
   let isLoaded = false
   let loadPromise = null
 
   async function loadIndex() {
     index = await buildCatalogIndex(await loadStations())
+    searchStations = createStationSearch(index.searchEntries)
     isLoaded = true
     return { stationCount: index.stations.length, skippedCount: index.skippedCount }
   }
@@ -45,7 +47,7 @@ export function createCatalog(loadStations) {
     },
 
     getStation: (id) => index.stationsById.get(id),
-    searchStations: (query) => searchEntries(index.searchEntries, query),
+    searchStations: (query) => searchStations(query),
     listPopularStations: () => index.stations.slice(0, POPULAR_STATION_COUNT),
     listNearbyStations: (position) => sortByDistance(index.locatedStations, position),
     listGroups: (kind) => describeGroups(kind, getGroups(kind)),

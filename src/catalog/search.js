@@ -1,5 +1,7 @@
 import { normalizeSearchText } from './searchText'
 
+const DIGITS = new Set('0123456789')
+
 /**
  * @typedef {object} SearchEntry
  * @property {import('./stationSchema').Station} station
@@ -21,30 +23,51 @@ export function createSearchEntry(station) {
 }
 
 /**
- * Returns the stations whose name or city contains every word of `query`: exact names, then names
- * that start with the query, then word-prefix matches, then the rest. Each rank keeps the order of
- * `entries`, so no sort is needed.
+ * Returns a function that finds the stations whose name or city contains every word of a query.
  *
- * @param {SearchEntry[]} entries
- * @param {string} query
+ * @param {SearchEntry[]} entries In descending order of popularity.
  */
-export function searchEntries(entries, query) {
-  const normalizedQuery = normalizeSearchText(query)
-  if (normalizedQuery === '') return []
+export function createStationSearch(entries) {
+  let previous = { query: '', matches: entries }
 
-  const words = normalizedQuery.split(' ')
+  return function searchStations(text) {
+    const query = normalizeSearchText(text)
+    if (query === '') return []
+
+    // Typing extends the query, and an extended query matches a subset of the previous matches.
+    let matches = query.startsWith(previous.query) ? previous.matches : entries
+    const words = query.split(' ')
+    for (const word of new Set(words)) {
+      matches = matches.filter((entry) => entry.compactText.includes(word))
+    }
+
+    previous = { query, matches }
+    return rankMatches(matches, words)
+  }
+}
+
+// Exact names, then name prefixes, then word prefixes, then the rest. Each rank keeps the order of
+// `matches`, so no sort is needed. The loops are indexed because iterators are slow without a JIT.
+function rankMatches(matches, words) {
   const namePrefix = words.join('')
-  const exactName = `${namePrefix}|`
   const wordPrefixes = words.map((word) => ` ${word}`)
+
+  // "Radio 47" is no better a match for "radio 4" than "BBC Radio 4" is.
+  const endsWithDigit = DIGITS.has(namePrefix.at(-1))
 
   const exactMatches = []
   const namePrefixMatches = []
   const wordPrefixMatches = []
   const substringMatches = []
 
-  for (const { station, compactText, wordText } of filterEntries(entries, words)) {
-    if (compactText.startsWith(namePrefix)) {
-      if (compactText.startsWith(exactName)) exactMatches.push(station)
+  for (let index = 0; index < matches.length; index += 1) {
+    const { station, compactText, wordText } = matches[index]
+
+    if (
+      compactText.startsWith(namePrefix) &&
+      !(endsWithDigit && DIGITS.has(compactText[namePrefix.length]))
+    ) {
+      if (compactText[namePrefix.length] === '|') exactMatches.push(station)
       else namePrefixMatches.push(station)
     } else if (includesAll(wordText, wordPrefixes)) {
       wordPrefixMatches.push(station)
@@ -56,17 +79,9 @@ export function searchEntries(entries, query) {
   return exactMatches.concat(namePrefixMatches, wordPrefixMatches, substringMatches)
 }
 
-function filterEntries(entries, words) {
-  let matches = entries
-  for (const word of new Set(words)) {
-    matches = matches.filter((entry) => entry.compactText.includes(word))
-  }
-  return matches
-}
-
 function includesAll(text, substrings) {
-  for (const substring of substrings) {
-    if (!text.includes(substring)) return false
+  for (let index = 0; index < substrings.length; index += 1) {
+    if (!text.includes(substrings[index])) return false
   }
   return true
 }

@@ -2,14 +2,19 @@ import fc from 'fast-check'
 
 import { buildStation } from '../../test/factories/stations'
 
-import { createSearchEntry, searchEntries } from './search'
+import { createSearchEntry, createStationSearch } from './search'
 
 /** `stations` are names or Station overrides, most popular first. */
-function searchNames(stations, query) {
+function createNameSearch(stations) {
   const entries = stations
     .map((station) => buildStation(typeof station === 'string' ? { name: station } : station))
     .map(createSearchEntry)
-  return searchEntries(entries, query).map(({ name }) => name)
+  const searchStations = createStationSearch(entries)
+  return (query) => searchStations(query).map(({ name }) => name)
+}
+
+function searchNames(stations, query) {
+  return createNameSearch(stations)(query)
 }
 
 describe('matching', () => {
@@ -70,6 +75,10 @@ describe('ranking', () => {
     ])
   })
 
+  it('does not rank part of a number as a name prefix', () => {
+    expect(searchNames(['BBC Radio 4', 'Radio 47'], 'radio 4')).toEqual(['BBC Radio 4', 'Radio 47'])
+  })
+
   it('keeps the order of popularity within a rank', () => {
     expect(searchNames(['Jazz Radio', 'Jazz FM'], 'jazz')).toEqual(['Jazz Radio', 'Jazz FM'])
   })
@@ -100,6 +109,19 @@ describe('properties', () => {
       fc.property(namesArbitrary, wordsArbitrary, (names, words) => {
         const expected = searchNames(names, words.join(' ')).sort()
         expect(searchNames(names, [...words].reverse().join(' ')).sort()).toEqual(expected)
+      }),
+      options
+    )
+  })
+
+  it('gives the same results whatever was searched before', () => {
+    const queriesArbitrary = fc.array(fc.string({ unit: fc.constantFrom(...'ab '), maxLength: 4 }))
+
+    fc.assert(
+      fc.property(namesArbitrary, queriesArbitrary, (names, queries) => {
+        expect(queries.map(createNameSearch(names))).toEqual(
+          queries.map((query) => searchNames(names, query))
+        )
       }),
       options
     )

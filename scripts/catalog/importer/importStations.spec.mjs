@@ -163,7 +163,7 @@ describe('selection', () => {
   it.each([
     ['a small country', { countrycode: 'TV' }],
     ['a capital', { name: 'Lantern Paris' }]
-  ])('reserves a place for an unknown station of %s', (_, overrides) => {
+  ])('reserves a slot for an unknown station of %s', (_, overrides) => {
     const row = buildRow({ stationuuid: 'unknown', clickcount: 0, ...overrides })
 
     expect(importIds([...popularRows, row], { maxCount: 120 })).toContain('unknown')

@@ -10,8 +10,8 @@ const TRACKING_PARAMETER =
 
 // These expire, or belong to somebody's account.
 const TOKEN_PARAMETER =
-  /tok(?:en)?$|auth|secret|sign(?:ature)?$|session|passw|expir|^(?:.*key|key-pair-id|sig|jwt|hdnts|hdntl|hash|policy|pass|z[st])$/i
-const TOKEN_IN_PATH = /eyJ[\w-]{20,}|(?:token|hdnt[sl]|hmac|jsessionid)=/i
+  /tok(?:en)?$|auth|secret|sign(?:ature)?$|session|passw|expir|^(?:.*key(?:id)?|key-pair-id|sig|jwt|hdnts|hdntl|hash|policy|pass|z[st])$/i
+const EMBEDDED_TOKEN = /eyJ[\w-]{20,}|(?:token|hdnt[sl]|hmac|jsessionid)=/i
 
 // React Native cannot decode SVG, icon files are too small for a dial plate, and favicon services
 // mostly return the icon of the stream's hosting company.
@@ -34,7 +34,7 @@ export function cleanUrl(text) {
   const hasToken =
     url.username !== '' ||
     url.password !== '' ||
-    TOKEN_IN_PATH.test(url.pathname) ||
+    EMBEDDED_TOKEN.test(`${url.pathname}?${parameters.join('&')}`) ||
     parameters.some((parameter) => TOKEN_PARAMETER.test(getParameterName(parameter)))
   if (hasToken) return null
 

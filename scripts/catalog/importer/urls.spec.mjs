@@ -33,6 +33,7 @@ describe('cleanUrl', () => {
     'https://example.com/live?token=abc',
     'https://example.com/live?id=1&auth_key=abc',
     'https://example.com/live?zt=abc',
+    'https://example.com/playlist?url=http://example.com/live?token=abc',
     'https://example.com/hdntl=exp=1/live.m3u8',
     'https://listener:secret@example.com/live'
   ])('rejects the credential in %s', (url) => {
