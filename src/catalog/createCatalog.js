@@ -48,6 +48,7 @@ export function createCatalog(loadStations) {
 
     getStation: (id) => index.stationsById.get(id),
     searchStations: (query) => searchStations(query),
+    listStations: () => index.stations,
     listPopularStations: () => index.stations.slice(0, POPULAR_STATION_COUNT),
     listNearbyStations: (position) => sortByDistance(index.locatedStations, position),
     listGroups: (kind) => describeGroups(kind, getGroups(kind)),

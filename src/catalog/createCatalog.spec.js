@@ -83,6 +83,15 @@ describe('load', () => {
   })
 })
 
+describe('listStations', () => {
+  it('lists more stations than Popular does', async () => {
+    const catalog = await loadCatalog(buildStations(501))
+
+    expect(catalog.listStations()).toHaveLength(501)
+    expect(catalog.listPopularStations()).toHaveLength(500)
+  })
+})
+
 describe('listPopularStations', () => {
   it('orders by popularity, whatever the order of the records', async () => {
     const catalog = await loadCatalog([rockStation, jazzStation, ambientStation, newsStation])
