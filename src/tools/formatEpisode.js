@@ -22,9 +22,9 @@ export function formatPublicationDate(publishedAt, now = new Date()) {
   return (Math.abs(now - date) < MAX_AGE_WITHOUT_YEAR_MS ? dayFormat : yearFormat).format(date)
 }
 
-/** "44 min", "2 hr" or "1 hr 5 min". Anything shorter than a minute is "1 min". */
+/** "44 min", "2 hr" or "1 hr 5 min". It rounds up to the minute. */
 export function formatDuration(durationSec) {
-  const totalMinutes = Math.max(1, Math.round(durationSec / 60))
+  const totalMinutes = Math.ceil(durationSec / 60)
   const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 }
 
   if (values.hours === 0) return i18n.t('podcasts.duration.minutes', values)

@@ -1,8 +1,8 @@
-import { delay, http, HttpResponse } from 'msw'
+import { http, HttpResponse } from 'msw'
 
 import { getApiUrl } from '../testConfig'
 
-const sendError = (status, code) => HttpResponse.json({ code, message: code }, { status })
+import { createFailingHandlers, sendError } from './failures'
 
 function sendPage(name, items, searchParams) {
   const start = Number(searchParams.get('cursor') ?? 0)
@@ -93,17 +93,6 @@ export function createPodcastHandlers(content = {}) {
   ]
 }
 
-const FAILURE_RESOLVERS = {
-  slow: () => delay('infinite'),
-  unreachable: () => HttpResponse.error(),
-  401: () => sendError(401, 'unauthorized'),
-  403: () => sendError(403, 'forbidden'),
-  500: () => sendError(500, 'internal_error')
-}
-
-/** @param {'slow' | 'unreachable' | 401 | 403 | 500} mode How every podcast route fails. */
-export function createFailingPodcastHandlers(mode) {
-  return ['/shows*', '/episodes/*', '/directory/*'].map((path) =>
-    http.all(getApiUrl(path), FAILURE_RESOLVERS[mode])
-  )
-}
+/** Makes every podcast route fail in one of the modes of `createFailingHandlers`. */
+export const createFailingPodcastHandlers = (mode) =>
+  createFailingHandlers(['/shows*', '/episodes/*', '/directory/*'], mode)

@@ -15,6 +15,7 @@ import { PlayerTransport } from './components/PlayerTransport'
 
 const MIN_TWO_COLUMN_WIDTH = 560
 const MIN_REGULAR_HEIGHT = 700
+const MIN_REGULAR_COLUMN_HEIGHT = 380
 const EDGE_PADDING = 14
 const SIDE_PANEL_WIDTH = 10
 
@@ -40,7 +41,7 @@ function PlayerLayout({ episodeId }) {
   const dial = <EpisodeDial episodeId={episodeId} isCompact={isCompact} />
   const controls = (
     <>
-      <PlayerTransport isCompact={isCompact} />
+      <PlayerTransport isCompact={hasTwoColumns ? height < MIN_REGULAR_COLUMN_HEIGHT : isCompact} />
       <PlayerKeys isCompact={isCompact} />
     </>
   )

@@ -1,11 +1,5 @@
 import { sendMutation } from '../apis'
-import {
-  addShowByFeedUrl,
-  firstPageLoaded,
-  LATEST_EPISODES_KEY,
-  selectShow,
-  trackRequest
-} from '../podcasts'
+import { firstPageLoaded, LATEST_EPISODES_KEY, selectShow, trackRequest } from '../podcasts'
 import { deleteRecord, saveRecord, selectRecord } from '../records'
 import { showNotice } from '../ui'
 
@@ -19,14 +13,6 @@ const SHOWS_PER_REQUEST = 100
 export const followShow = (showId) => (dispatch, getState) => {
   if (selectIsFollowing(getState(), showId)) return
   dispatch(saveRecord('follows', { showId, followedAt: new Date().toISOString() }))
-}
-
-/** Follows the show of a feed that the listener typed. Resolves it, or rejects with an ApiError. */
-export const followFeedUrl = (feedUrl) => async (dispatch) => {
-  const show = await dispatch(addShowByFeedUrl(feedUrl))
-  dispatch(followShow(show.id))
-  dispatch(showNotice({ messageKey: 'podcasts.follow.added', values: { title: show.title } }))
-  return show
 }
 
 const unfollowShow = (showId) => (dispatch, getState) => {

@@ -1,3 +1,3 @@
-export { followFeedUrl, followShow, refreshFollowedShows, toggleFollow } from './followActions'
+export { followShow, refreshFollowedShows, toggleFollow } from './followActions'
 export { selectFollowedShowIds, selectIsFollowing, selectLatestEpisodes } from './followSelectors'
 export { startFollowsListeners } from './followsListeners'

@@ -19,5 +19,6 @@ export {
   selectShows,
   showsReceived
 } from './podcastsSlice'
+export { PAGE_SIZE } from './planEviction'
 export { startPodcastsListeners } from './podcastsListeners'
 export { searchCachedShows } from './searchCachedShows'

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { followFeedUrl } from '../../../store/follows'
+import { followShow } from '../../../store/follows'
+import { addShowByFeedUrl } from '../../../store/podcasts'
+import { showNotice } from '../../../store/ui'
 import { KcButton, KcTextField } from '../../../ui'
-import { formatFeedError } from '../../components/podcasts'
+import { formatFeedError, getFeedErrorKey } from '../../components/podcasts'
 
 export function FeedUrlForm({ initialFeedUrl }) {
   const { t } = useTranslation()
@@ -20,12 +22,15 @@ export function FeedUrlForm({ initialFeedUrl }) {
     if (isLoading) return
     setErrorMessage(null)
     setIsLoading(true)
+    // A slow publisher can take a minute. A listener who has left by then gets a notice.
     try {
-      const show = await dispatch(followFeedUrl(feedUrl))
-      // A slow publisher can take a minute, and the listener may have left by then.
-      if (navigation.isFocused()) navigation.replace('Show', { showId: show.id })
+      const { id, title } = await dispatch(addShowByFeedUrl(feedUrl))
+      dispatch(followShow(id))
+      if (navigation.isFocused()) navigation.replace('Show', { showId: id })
+      else dispatch(showNotice({ messageKey: 'podcasts.follow.added', values: { title } }))
     } catch (error) {
-      setErrorMessage(formatFeedError(error.code))
+      if (navigation.isFocused()) setErrorMessage(formatFeedError(error.code))
+      else dispatch(showNotice({ messageKey: getFeedErrorKey(error.code) }))
     } finally {
       setIsLoading(false)
     }

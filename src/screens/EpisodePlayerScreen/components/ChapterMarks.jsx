@@ -21,7 +21,7 @@ export function ChapterMarks({ width }) {
     width,
     minLabelSpacing: MIN_TOUCH_SIZE
   })
-  if (marks.length === 0) return null
+  if (marks.length === 0) return <View className="h-2" />
 
   function renderMark({ index, x, isLabelled }) {
     const { startSec, title } = chapters[index]

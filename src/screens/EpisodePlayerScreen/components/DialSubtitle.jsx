@@ -12,7 +12,7 @@ import { usePlaybackNote } from '../../components'
 import { ChapterRows } from '../../components/podcasts'
 
 /** The playback status, else the show and the chapter. A tap opens the chapters, else the show. */
-export function DialSubtitle({ episodeId, showId, showTitle }) {
+export function DialSubtitle({ episodeId, showId, showTitle, isCompact }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -50,7 +50,7 @@ export function DialSubtitle({ episodeId, showId, showTitle }) {
         onPress={handlePress}
       >
         <KcText
-          variant="caption"
+          variant={isCompact ? 'caption' : 'body'}
           tone={note?.isError ? 'live' : 'dial'}
           isOnHardware
           numberOfLines={note?.isError ? 2 : 1}

@@ -48,7 +48,12 @@ export function EpisodeDial({ episodeId, isCompact }) {
         >
           {title}
         </KcText>
-        <DialSubtitle episodeId={episodeId} showId={showId} showTitle={subtitle} />
+        <DialSubtitle
+          episodeId={episodeId}
+          showId={showId}
+          showTitle={subtitle}
+          isCompact={isCompact}
+        />
         <ChapterMarks width={artworkArea.width} />
         <Scrubber width={artworkArea.width} />
       </View>

@@ -63,7 +63,6 @@ function LatestEpisodeList() {
     <>
       <StaleBanner hasFailed={Boolean(resource.errorCode)} onRetry={resource.refresh} />
       <KcList
-        testID="following-list"
         data={episodes}
         keyExtractor={(episode) => episode.id}
         renderItem={({ item }) => <LatestEpisodeRow episode={item} />}

@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useStore } from 'react-redux'
 
 import { selectFollowedShowIds } from '../../../store/follows'
@@ -14,6 +15,12 @@ const Tab = createMaterialTopTabNavigator()
 
 const SCREEN_OPTIONS = { lazy: true }
 
+const renderTabLayout = ({ route, children }) => (
+  <View testID={`${route.name}-tab`} className="flex-1">
+    {children}
+  </View>
+)
+
 export const PodcastTabs = memo(function PodcastTabs() {
   const store = useStore()
   const [initialTabName] = useState(() =>
@@ -25,6 +32,7 @@ export const PodcastTabs = memo(function PodcastTabs() {
       initialRouteName={initialTabName}
       backBehavior="none"
       screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderTabLayout}
       tabBar={(props) => <PodcastTabBar {...props} />}
     >
       <Tab.Screen name="following" component={FollowingTab} />

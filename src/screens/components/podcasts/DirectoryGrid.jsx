@@ -47,7 +47,6 @@ export function DirectoryGrid({ category, region }) {
         />
       ) : (
         <ShowGrid
-          testID="directory-grid"
           shows={shows}
           refreshControl={resource.refreshControl}
           ListFooterComponent={<NextPageFooter listKey={key} onLoadMore={loadMore} />}

@@ -1,22 +1,37 @@
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCurrentEpisodeId, selectDurationSec } from '../../../store/player'
+import { selectCurrentEpisodeId, selectDurationSec, selectPositionSec } from '../../../store/player'
 import { selectEpisodePosition } from '../../../store/positions'
 import { describeProgress } from '../../../tools/formatEpisode'
 import { KcProgressBar, KcText } from '../../../ui'
 
-/** `{ text, ratio, isPlayed }` from the saved position, which changes every 10 s during playback. */
+const LIVE_POSITION_STEP_SEC = 10
+
+// Steps are counted from the end, so that the minutes left agree with the mini player's.
+function selectSteppedPositionSec(state) {
+  const durationSec = selectDurationSec(state)
+  const stepCount = Math.ceil((durationSec - selectPositionSec(state)) / LIVE_POSITION_STEP_SEC)
+  return Math.max(0, durationSec - stepCount * LIVE_POSITION_STEP_SEC)
+}
+
+/**
+ * `{ text, ratio, isPlayed }` from the saved position. The current episode uses the player's
+ * position in steps of 10 s, and the duration that the player measured.
+ */
 export function useEpisodeProgress(episode) {
-  const position = useSelector((state) => selectEpisodePosition(state, episode.id))
-  // The player measures the file, which can differ from what the feed declares.
-  const measuredDurationSec = useSelector((state) =>
+  const savedPosition = useSelector((state) => selectEpisodePosition(state, episode.id))
+  const liveDurationSec = useSelector((state) =>
     selectCurrentEpisodeId(state) === episode.id ? selectDurationSec(state) : 0
   )
+  const positionSec = useSelector((state) =>
+    liveDurationSec > 0 ? selectSteppedPositionSec(state) : savedPosition?.positionSec
+  )
+  const completed = Boolean(savedPosition?.completed)
 
   return {
-    ...describeProgress(measuredDurationSec || episode.durationSec, position),
-    isPlayed: Boolean(position?.completed)
+    ...describeProgress(liveDurationSec || episode.durationSec, { positionSec, completed }),
+    isPlayed: completed
   }
 }
 

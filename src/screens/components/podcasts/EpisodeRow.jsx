@@ -35,7 +35,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
       <KcListRow
         overline={overline}
         title={title}
-        titleLineCount={2}
+        titleLineCount={3}
         aria-label={[title, overline, progress.text, isQueued && t('podcasts.upNext.queued-a11y')]
           .filter(Boolean)
           .join(', ')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -21,9 +21,13 @@ const SKELETON_ROW_COUNT = 4
 function useGridLayout() {
   const { width, isShort } = usePane()
   const insets = useSafeAreaInsets()
+  const { fontScale } = useWindowDimensions()
   const gridWidth = width - insets.left - insets.right - 2 * GRID_PADDING
   const minSize = width >= MIN_LARGE_PANE_WIDTH && !isShort ? MIN_LARGE_TILE_SIZE : MIN_TILE_SIZE
-  const columnCount = Math.max(2, Math.floor(gridWidth / (minSize + 2 * TILE_PADDING)))
+  const columnCount = Math.max(
+    2,
+    Math.floor(gridWidth / (minSize * Math.max(1, fontScale) + 2 * TILE_PADDING))
+  )
 
   return { columnCount, tileSize: Math.floor(gridWidth / columnCount) - 2 * TILE_PADDING }
 }
