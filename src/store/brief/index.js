@@ -11,3 +11,4 @@ const NO_STORIES = []
 export const selectBriefStories = () => NO_STORIES
 export const loadBrief = () => async () => null
 export const loadStoryAudio = () => async () => null
+export const selectBriefDate = () => null

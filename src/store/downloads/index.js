@@ -9,3 +9,5 @@ export function startDownloadsListeners() {}
 export const selectDownload = () => undefined
 export const selectDownloadedEpisode = () => undefined
 export const getDownloadedFiles = () => async () => null
+const NO_DOWNLOADS = []
+export const selectDownloadedEpisodes = () => NO_DOWNLOADS
