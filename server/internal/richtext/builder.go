@@ -9,21 +9,28 @@ import (
 type blockBuilder struct {
 	// keepsLineBreaks is true for a source without layout tags, whose author used "\n" for layout.
 	keepsLineBreaks bool
+	maxLength       int
 	kind            BlockKind
 	style           Style
 
-	blocks        []Block
-	spans         []Span
-	spanText      strings.Builder
-	spanStyle     Style
-	textByteCount int
+	blocks    []Block
+	spans     []Span
+	spanText  strings.Builder
+	spanStyle Style
+	length    int
 	// separator is written only when more text follows in the same block: "", " " or "\n".
 	separator string
+}
+
+func (b *blockBuilder) isFull() bool {
+	return b.length > b.maxLength
 }
 
 func (b *blockBuilder) addText(text []byte) {
 	for _, character := range string(text) {
 		switch {
+		case b.isFull():
+			return
 		case character == '\n' && b.keepsLineBreaks:
 			b.addLineBreak()
 		case unicode.IsSpace(character):
@@ -58,13 +65,16 @@ func (b *blockBuilder) addCharacter(character rune) {
 		b.spanStyle = b.style
 	}
 	b.writeSeparator()
-	byteCount, _ := b.spanText.WriteRune(character)
-	b.textByteCount += byteCount
+	b.spanText.WriteRune(character)
+	b.length++
 }
 
 func (b *blockBuilder) writeSeparator() {
-	b.spanText.WriteString(b.separator)
-	b.separator = ""
+	if b.separator != "" {
+		b.spanText.WriteString(b.separator)
+		b.separator = ""
+		b.length++
+	}
 }
 
 func (b *blockBuilder) setKind(kind BlockKind, isOpening bool) {

@@ -14,7 +14,7 @@ var entityPattern = regexp.MustCompile(`&#?\w+;`)
 // ExtractText returns up to maxLength characters of the text of source, with a blank line between blocks.
 func ExtractText(source string, maxLength int) string {
 	var text strings.Builder
-	for index, block := range parseBlocks(source, maxLength*utf8.UTFMax) {
+	for index, block := range parseBlocks(source, maxLength) {
 		if index > 0 {
 			text.WriteString("\n\n")
 		}

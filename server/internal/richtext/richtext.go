@@ -53,16 +53,16 @@ func Parse(source string) []Block {
 	return blocks
 }
 
-// parseBlocks stops after the first token that brings the text over maxTextBytes.
-func parseBlocks(source string, maxTextBytes int) []Block {
+// parseBlocks stops once the blocks hold more than maxLength characters.
+func parseBlocks(source string, maxLength int) []Block {
 	// Some publishers escape their HTML and then wrap it in CDATA as well.
 	if !strings.Contains(source, "<") && escapedTagPattern.MatchString(source) {
 		source = html.UnescapeString(source)
 	}
 
-	builder := blockBuilder{kind: Paragraph, keepsLineBreaks: !layoutTagPattern.MatchString(source)}
+	builder := blockBuilder{kind: Paragraph, maxLength: maxLength, keepsLineBreaks: !layoutTagPattern.MatchString(source)}
 	tokenizer := html.NewTokenizer(strings.NewReader(source))
-	for builder.textByteCount <= maxTextBytes {
+	for !builder.isFull() {
 		tokenType := tokenizer.Next()
 		if tokenType == html.ErrorToken {
 			break
