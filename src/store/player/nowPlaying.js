@@ -10,7 +10,7 @@ import { selectMedia, selectPlayer, selectTuningStationId } from './playerSlice'
 export function createStationMedia(station) {
   const subtitle = station.isCustom
     ? i18n.t('player.customStation')
-    : [station.city, getCountryName(station.countryCode)].filter(Boolean).join(', ')
+    : [station.city, getCountryName(station.countryCode)].filter(Boolean).join(' · ')
 
   return {
     item: { type: 'station', id: station.id },

@@ -47,7 +47,7 @@ describe('playing a station', () => {
     expect(app.select(selectNowPlaying)).toMatchObject({
       item: jazzItem,
       title: 'Blue Hour Jazz',
-      subtitle: 'Paris, France',
+      subtitle: 'Paris · France',
       station: jazzStation
     })
   })

@@ -83,11 +83,8 @@ function findFileProblem(text, entries) {
 const importStations =
   (entries) =>
   (dispatch, getState, { catalog }) => {
-    const catalogStations = catalog
-      .listGroups('region')
-      .flatMap(({ kind, id }) => catalog.listGroupStations(kind, id))
     const stationIdsByUrl = new Map(
-      [...catalogStations, ...selectCustomStations(getState())].map((station) => [
+      [...catalog.listStations(), ...selectCustomStations(getState())].map((station) => [
         station.streamUrl,
         station.id
       ])

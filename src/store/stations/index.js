@@ -5,6 +5,7 @@ export {
   default,
   selectCatalogStatus,
   selectKnownStation,
+  selectKnownStationIds,
   selectLastStationId,
   selectRemovedStation,
   stationsPersistence

@@ -1,8 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
 import { z } from 'zod'
 
 import { stationSchema } from '../../catalog'
 import { mediaSelected } from '../player/playerActions'
+import { selectRecords } from '../records'
 
 import { selectCustomStation } from './customStations'
 
@@ -53,6 +54,16 @@ export function selectKnownStation(state, stationId) {
   const copy = selectStationCopies(state)[stationId]
   return selectCustomStation(state, stationId) ?? (copy?.isInCatalog ? copy.station : undefined)
 }
+
+/** The ids for which selectKnownStation returns a station. */
+export const selectKnownStationIds = createSelector(
+  [(state) => selectRecords(state, 'customStations'), selectStationCopies],
+  (customStations, copies) =>
+    new Set([
+      ...customStations.map(({ id }) => id),
+      ...Object.keys(copies).filter((id) => copies[id].isInCatalog)
+    ])
+)
 
 /** The last copy of a station that has left the catalog, which still names its preset. */
 export function selectRemovedStation(state, stationId) {

@@ -1,5 +1,10 @@
+import { http, HttpResponse } from 'msw'
+
 import { advanceTime, createPlayerTestApp } from '../../../test/createPlayerTestApp'
 import { scienceEpisodes } from '../../../test/factories/podcasts'
+import { mswServer } from '../../../test/mswServer'
+import { getApiUrl } from '../../../test/testConfig'
+import { playItem } from '../player'
 import { markEpisodePlayed } from '../positions'
 import { profileCleared } from '../records'
 
@@ -63,6 +68,22 @@ describe('at the end of an episode', () => {
 
     expect(app.getErrorMessage()).toBe('Episode unavailable. Try again.')
     expect(app.select(selectUpNextEpisodeIds)).toEqual([secondEpisode.id])
+  })
+
+  it('drops an episode that no longer exists, and plays the following one', async () => {
+    jest.useRealTimers()
+    mswServer.use(
+      http.get(getApiUrl('/episodes/removed'), () =>
+        HttpResponse.json({ code: 'not_found', message: 'Not found' }, { status: 404 })
+      )
+    )
+    const app = await createAppWithQueue(['removed', secondEpisode.id])
+    await app.store.dispatch(playItem({ type: 'episode', id: firstEpisode.id }))
+
+    app.audioPlayer.simulateEnd()
+    await app.waitForState((state) => selectUpNextEpisodeIds(state).length === 0)
+
+    expect(app.audioPlayer.loadedUrl).toBe(secondEpisode.audioUrl)
   })
 
   it('does not repeat an episode that was queued while it played', async () => {

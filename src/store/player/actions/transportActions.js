@@ -1,6 +1,8 @@
+import { createSelector } from '@reduxjs/toolkit'
+
 import { selectBriefStories } from '../../brief'
 import { selectPresetStationIds } from '../../presets'
-import { selectKnownStation } from '../../stations'
+import { selectKnownStationIds } from '../../stations'
 import { selectNowPlaying } from '../nowPlaying'
 import { playbackPaused, tuningMoved } from '../playerActions'
 import { selectCurrentItem, selectIsPlaybackIntended, selectMedia } from '../playerSlice'
@@ -8,11 +10,16 @@ import { selectCurrentItem, selectIsPlaybackIntended, selectMedia } from '../pla
 import { playItem, requestPlayback } from './playItem'
 import { SKIP_BACKWARD_SEC, SKIP_FORWARD_SEC, seekTo, skipBy } from './seekActions'
 
+const selectTunableStationIds = createSelector(
+  [selectPresetStationIds, selectKnownStationIds],
+  (presetIds, knownIds) => presetIds.filter((stationId) => knownIds.has(stationId))
+)
+
 export const pausePlayback = () => playbackPaused({ reason: 'user' })
 
 /** Plays the current item, else the first preset. Resolves its outcome, or null with neither. */
 export const resumePlayback = () => async (dispatch, getState) => {
-  const [stationId] = listTunableStationIds(getState())
+  const [stationId] = selectTunableStationIds(getState())
   const item =
     selectNowPlaying(getState())?.item ?? (stationId && { type: 'station', id: stationId })
   return item ? dispatch(playItem(item)) : null
@@ -23,7 +30,7 @@ export const togglePlayback = () => (dispatch, getState) =>
 
 /** Moves the tuning wheel by `stepCount` presets, wrapping. Playback starts once it settles. */
 export const stepPreset = (stepCount) => (dispatch, getState) => {
-  const stationIds = listTunableStationIds(getState())
+  const stationIds = selectTunableStationIds(getState())
   if (stationIds.length === 0 || stepCount === 0) return
 
   const currentIndex = stationIds.indexOf(selectNowPlaying(getState())?.station?.id)
@@ -53,8 +60,4 @@ const stepStory = (direction) => (dispatch, getState) => {
   if (!story) return direction < 0 ? dispatch(seekTo(0)) : undefined
   if (item.type === 'brief') return dispatch(requestPlayback(item, { storyId: story.id }))
   return dispatch(playItem({ type: 'briefStory', id: story.id }))
-}
-
-function listTunableStationIds(state) {
-  return selectPresetStationIds(state).filter((stationId) => selectKnownStation(state, stationId))
 }

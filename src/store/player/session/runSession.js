@@ -49,11 +49,12 @@ export async function runSession(session, { isResuming }) {
 
 /** Resolves the key of the error that ended playback, or null once the session is aborted. */
 async function playWithRetries(session, { isResuming, hasPlayed }) {
-  const { audioPlayer, dispatch, signal, isLive } = session
+  const { audioPlayer, dispatch, getState, signal, isLive } = session
   let retryCount = 0
 
   while (!signal.aborted) {
     const attemptTimeMs = Date.now()
+    const wasOnline = selectIsOnline(getState())
     const result = await runAttempt(session, { isResuming })
     if (!result.hasPlayed) pauseAfterSuspension(session, attemptTimeMs)
     // A live stream has no end, so there `ended` is a drop.
@@ -74,7 +75,8 @@ async function playWithRetries(session, { isResuming, hasPlayed }) {
       result.isNetworkChanged ||
       (await waitForNetworkChange(session, RECONNECT_DELAYS_MS[retryCount]))
     if (!isNetworkChanged) retryCount += 1
-    await waitForConnectionInterval(attemptTimeMs)
+    // An attempt made offline reached no server, so no minimum interval follows it.
+    if (wasOnline) await waitForConnectionInterval(attemptTimeMs)
   }
   return null
 }
