@@ -22,7 +22,7 @@ const LONG_EMAIL = 'a.very.long.mailbox.name.for.radio+kilocycle@subdomain.examp
 const refuseRequests = (page, path, status, code) =>
   page.route(`**${path}`, (route) => route.fulfill({ status, json: { code, message: code } }))
 
-async function saveWhenVisible(page, text, name, options) {
+async function expectTextAndSave(page, text, name, options) {
   await expect(page.getByText(text).last()).toBeVisible()
   await saveScreenshot(page, `account/${name}`, options)
 }
@@ -30,34 +30,34 @@ async function saveWhenVisible(page, text, name, options) {
 test('sign-in', async ({ openApp, mailServer }) => {
   const page = await openApp({ stations: demoStations })
   await openAccount(page)
-  await saveWhenVisible(page, 'An account is optional', 'guest')
+  await expectTextAndSave(page, 'An account is optional', 'guest')
 
   await getButton(page, 'Sign in').click()
-  await saveWhenVisible(page, 'Email me a link', 'sign-in', { sizes: SIZES })
+  await expectTextAndSave(page, 'Email me a link', 'sign-in', { sizes: SIZES })
 
   await submitEmail(page, 'listener@example')
   await page.getByRole('textbox').focus()
-  await saveWhenVisible(page, 'Enter an email address', 'sign-in-invalid', {
+  await expectTextAndSave(page, 'Enter an email address', 'sign-in-invalid', {
     sizes: ['phoneKeyboard', 'phone']
   })
 
   await refuseRequests(page, '/auth/google', 401, 'invalid_id_token')
   await continueWithProvider(page, 'Google')
-  await saveWhenVisible(page, 'couldn’t be verified', 'sign-in-refused')
+  await expectTextAndSave(page, 'couldn’t be verified', 'sign-in-refused')
 
   const link = await requestEmailLink(page, mailServer)
   await saveScreenshot(page, 'account/check-email')
 
   await refuseRequests(page, '/auth/email/verify', 401, 'link_expired')
   await openLink(page, link)
-  await saveWhenVisible(page, 'That link has expired', 'link-expired')
+  await expectTextAndSave(page, 'That link has expired', 'link-expired')
 
   const otherPage = await openApp({ stations: demoStations, link })
-  await saveWhenVisible(otherPage, 'Is this you?', 'link-confirmation')
+  await expectTextAndSave(otherPage, 'Is this you?', 'link-confirmation')
 
   await page.route('**/auth/email/verify', () => {})
   await openLink(page, link)
-  await saveWhenVisible(page, 'Signing you in', 'link-verifying')
+  await expectTextAndSave(page, 'Signing you in', 'link-verifying')
 })
 
 test('account', async ({ openApp }) => {
@@ -68,40 +68,40 @@ test('account', async ({ openApp }) => {
 
   await page.context().setOffline(true)
   await savePresets(page, [demoStations[7]])
-  await saveWhenVisible(page, 'You’re offline', 'offline')
+  await expectTextAndSave(page, 'You’re offline', 'offline')
 
   await openSignOutSheet(page)
-  await saveWhenVisible(page, 'Sign out?', 'sign-out')
+  await expectTextAndSave(page, 'Sign out?', 'sign-out')
   await getButton(page.getByRole('dialog'), 'Sign out').click()
-  await saveWhenVisible(page, 'Not everything has synced', 'sign-out-unsynced')
+  await expectTextAndSave(page, 'Not everything has synced', 'sign-out-unsynced')
   await getButton(page, 'Cancel').click()
 
   await openDeleteSheet(page)
   await typeDeleteConfirmation(page, 'DELETE')
   await getButton(page, 'Delete my account').click()
-  await saveWhenVisible(page, 'couldn’t be reached', 'delete-failed', {
+  await expectTextAndSave(page, 'couldn’t be reached', 'delete-failed', {
     sizes: ['phoneKeyboard', 'phone']
   })
   await getButton(page, 'Close').click()
 
   await refuseRequests(page, '/sync', 500, 'internal')
   await page.context().setOffline(false)
-  await saveWhenVisible(page, 'Couldn’t sync', 'sync-failed')
+  await expectTextAndSave(page, 'Couldn’t sync', 'sync-failed')
 
   await dispatchAction(page, 'settings', 'toggleAirplaneMode')
-  await saveWhenVisible(page, 'Airplane mode is on.', 'airplane')
+  await expectTextAndSave(page, 'Airplane mode is on.', 'airplane')
 
   await refuseRequests(page, '/sync', 401, 'session_expired')
   await dispatchAction(page, 'settings', 'toggleAirplaneMode')
   await foregroundApp(page)
-  await saveWhenVisible(page, 'Sign in again', 'session-expired')
+  await expectTextAndSave(page, 'Sign in again', 'session-expired')
 })
 
 test('about', async ({ openApp }) => {
   const page = await openApp({ stations: demoStations })
   await openAccount(page)
   await page.getByRole('button', { name: 'About Kilocycle' }).click()
-  await saveWhenVisible(page, 'No ads, no tracking', 'about', {
+  await expectTextAndSave(page, 'No ads, no tracking', 'about', {
     sizes: ['tabletPortrait', 'phone']
   })
 })
@@ -109,7 +109,7 @@ test('about', async ({ openApp }) => {
 test('large text and a long address', async ({ openApp, mailServer }) => {
   const page = await openApp({ stations: demoStations, fontScale: 2 })
   await openSignIn(page)
-  await saveWhenVisible(page, 'Continue with Apple', 'sign-in-large-text')
+  await expectTextAndSave(page, 'Continue with Apple', 'sign-in-large-text')
 
   const link = await requestEmailLink(page, mailServer, LONG_EMAIL)
   await saveScreenshot(page, 'account/check-email-large-text')

@@ -5,16 +5,13 @@ import { startCrashesListeners } from './crashes'
 import { startDownloadRulesListeners } from './downloadRules'
 import { startDownloadsListeners } from './downloads'
 import { startFollowsListeners } from './follows'
-import { startHistoryListeners } from './history'
 import { startPersistenceListeners } from './persistence'
 import { startPlayerListeners } from './player'
 import { startPodcastCacheListeners } from './podcastCache'
 import { startPodcastsListeners } from './podcasts'
-import { startPositionsListeners } from './positions'
 import { startPresetsListeners } from './presets'
 import { startStationsListeners } from './stations'
 import { startSyncListeners } from './sync'
-import { startUpNextListeners } from './upNext'
 
 export function startAppListeners(startListening) {
   startAccountListeners(startListening)
@@ -24,14 +21,11 @@ export function startAppListeners(startListening) {
   startDownloadRulesListeners(startListening)
   startDownloadsListeners(startListening)
   startFollowsListeners(startListening)
-  startHistoryListeners(startListening)
   startPersistenceListeners(startListening)
   startPlayerListeners(startListening)
   startPodcastCacheListeners(startListening)
   startPodcastsListeners(startListening)
-  startPositionsListeners(startListening)
   startPresetsListeners(startListening)
   startStationsListeners(startListening)
   startSyncListeners(startListening)
-  startUpNextListeners(startListening)
 }

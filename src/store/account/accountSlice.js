@@ -74,6 +74,7 @@ const accountSlice = createSlice({
     },
     sessionRefused(state) {
       state.isSessionRefused = true
+      state.continueTo = null
     }
   },
   extraReducers: (builder) =>

@@ -5,7 +5,7 @@ import { createFakeStorage } from '../../../test/device/storage'
 import { createSignedInApp } from '../../../test/factories/account'
 import { buildPosition, buildPreset } from '../../../test/factories/records'
 import { installAccountBackend } from '../../../test/handlers/account'
-import { saveRecord, selectRecord, selectRecords } from '../records'
+import { profileCleared, saveRecord, selectRecord, selectRecords } from '../records'
 import { selectIsStarted } from '../runtime'
 import { selectSpeed, speedChanged } from '../settings'
 import { syncNow } from '../sync'
@@ -70,6 +70,16 @@ describe('a corrupt value', () => {
       expect(selectNotice(state).messageKey).toBe('account.storage.damaged')
     }
   )
+
+  it('is removed from quarantine with the profile', async () => {
+    const storage = createFakeStorage(new Map([[SETTINGS_KEY, '{']]))
+    const { store } = await startOn(storage)
+
+    store.dispatch(profileCleared())
+    await store.dispatch(flushStorage())
+
+    expect(storage.values.has(`quarantine:${SETTINGS_KEY}`)).toBe(false)
+  })
 
   it('is pulled from the server again if it held synced records', async () => {
     installAccountBackend()

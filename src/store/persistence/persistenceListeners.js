@@ -1,7 +1,9 @@
+import { profileCleared } from '../records'
 import { appBackgrounded } from '../runtime'
 import { showNotice } from '../ui'
 
 import { flushStorage, storageLoaded, storageWriteFailed } from './persistenceActions'
+import { isQuarantineKey } from './storageKeys'
 
 export function startPersistenceListeners(startListening) {
   startListening({
@@ -19,6 +21,22 @@ export function startPersistenceListeners(startListening) {
     actionCreator: storageWriteFailed,
     effect(action, { dispatch }) {
       dispatch(showNotice({ messageKey: 'account.storage.saveFailed' }))
+    }
+  })
+
+  // A quarantined value can hold data of the account that is leaving.
+  startListening({
+    actionCreator: profileCleared,
+    async effect(
+      action,
+      {
+        extra: {
+          device: { storage }
+        }
+      }
+    ) {
+      const keys = (await storage.getAllKeys()).filter(isQuarantineKey)
+      if (keys.length > 0) await storage.removeMany(keys)
     }
   })
 

@@ -11,6 +11,8 @@ export const getQuarantineKey = (key) => `${QUARANTINE_PREFIX}${key}`
 
 export const isCacheKey = (key) => key.startsWith(CACHE_PREFIX)
 
+export const isQuarantineKey = (key) => key.startsWith(QUARANTINE_PREFIX)
+
 export const isStateKey = (key) => key.startsWith(STATE_PREFIX)
 
 export const getKeyDomain = (key) => key.split(':')[1]

@@ -34,17 +34,16 @@ function mergeTable(state, type, { acceptedRecords, receivedRecords }) {
 function moveGuestPresetsLast(presetTable) {
   const liveEntries = listEntries(presetTable).filter(({ record }) => !record.deleted)
   const accountEntries = liveEntries.filter((entry) => !entry.isPending)
+  const guestEntries = liveEntries.filter((entry) => entry.isPending)
   if (accountEntries.length === 0) return presetTable
 
-  const lastPosition = Math.max(...accountEntries.map(({ record }) => record.position))
-  const changes = liveEntries
-    .filter((entry) => entry.isPending)
-    .map((entry) => entry.record)
-    .sort((first, second) => first.position - second.position)
-    .map((record, index) => [
-      record.stationId,
-      { record: { ...record, position: lastPosition + index + 1 }, isPending: true }
-    ])
+  const listPositions = (entries) => entries.map(({ record }) => record.position)
+  const offset =
+    Math.max(...listPositions(accountEntries)) + 1 - Math.min(...listPositions(guestEntries))
+  const changes = guestEntries.map(({ record }) => [
+    record.stationId,
+    { record: { ...record, position: record.position + offset }, isPending: true }
+  ])
   return setEntries(presetTable, changes)
 }
 
