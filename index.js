@@ -9,7 +9,8 @@ import { version as appVersion } from './package.json'
 import App from './src/App'
 import { loadBundledStations } from './src/data'
 import { createNativeDevice } from './src/device'
-import { createAppStore, startApp } from './src/store'
+import { startAppWithIntegrations } from './src/integrations'
+import { createAppStore } from './src/store'
 
 const config = {
   appVersion,
@@ -23,7 +24,7 @@ const config = {
 // The store starts here and not in a component: the car, Siri and widgets launch with no screen.
 const device = createNativeDevice()
 const store = createAppStore({ device, config, loadStations: loadBundledStations })
-store.dispatch(startApp())
+store.dispatch(startAppWithIntegrations())
 
 function Root() {
   return createElement(App, { store })

@@ -12,6 +12,7 @@ import { colors } from '../styles'
 import { PaneLayout } from './PaneLayout'
 import { routes } from './routes'
 import { ScreenChrome } from './ScreenChrome'
+import { VoiceChoiceSheet } from './VoiceChoiceSheet'
 
 const Stack = createNativeStackNavigator()
 
@@ -31,6 +32,7 @@ export function AppNavigator() {
       <StackRoutesContext value={stackRoutes ?? []}>
         <PaneLayout>
           <ScreenStack />
+          <VoiceChoiceSheet />
           {stackRoutes ? <NavigationEffects routeCount={stackRoutes.length} /> : null}
         </PaneLayout>
       </StackRoutesContext>
@@ -88,8 +90,9 @@ function NavigationEffects({ routeCount }) {
   useEffect(() => {
     if (!request) return
     dispatch(navigationHandled())
-    navigation.navigate(request.name, request.params, { pop: true })
-  }, [dispatch, navigation, request])
+    const isVisible = request.name === 'Receiver' && hasReceiverPane
+    if (!isVisible) navigation.navigate(request.name, request.params, { pop: true })
+  }, [dispatch, navigation, request, hasReceiverPane])
 
   return null
 }

@@ -4,7 +4,7 @@ const addId = (payload) => ({ payload: { ...payload, id: nanoid() } })
 
 const uiSlice = createSlice({
   name: 'ui',
-  initialState: { notice: null, navigationRequest: null },
+  initialState: { notice: null, navigationRequest: null, voiceChoice: null },
   reducers: {
     /** Takes `{ messageKey, values?, action?: { labelKey, action } }`; `action` is a plain action. */
     showNotice: {
@@ -25,13 +25,28 @@ const uiSlice = createSlice({
     },
     navigationHandled(state) {
       state.navigationRequest = null
+    },
+    /** Takes the `{ target, title, subtitle }` matches of a spoken name. */
+    voiceChoiceOffered(state, { payload: matches }) {
+      state.voiceChoice = matches
+    },
+    voiceChoiceClosed(state) {
+      state.voiceChoice = null
     }
   }
 })
 
-export const { showNotice, noticeDismissed, requestNavigation, navigationHandled } = uiSlice.actions
+export const {
+  showNotice,
+  noticeDismissed,
+  requestNavigation,
+  navigationHandled,
+  voiceChoiceOffered,
+  voiceChoiceClosed
+} = uiSlice.actions
 
 export const selectNotice = (state) => state.ui.notice
 export const selectNavigationRequest = (state) => state.ui.navigationRequest
+export const selectVoiceChoice = (state) => state.ui.voiceChoice
 
 export default uiSlice.reducer

@@ -1,0 +1,184 @@
+import {
+  createHeadlessApp,
+  startIntegrations,
+  waitForResult
+} from '../../../test/createHeadlessApp'
+import {
+  buildEpisodes,
+  buildFollow,
+  scienceEpisodes,
+  scienceShow
+} from '../../../test/factories/podcasts'
+import { jazzStation, newsStation, testStations } from '../../../test/factories/stations'
+import { createPodcastHandlers } from '../../../test/handlers/podcasts'
+import { mswServer } from '../../../test/mswServer'
+import { selectIsFollowing } from '../../store/follows'
+import { selectIsPreset, togglePreset } from '../../store/presets'
+import { toggleAirplaneMode } from '../../store/settings'
+import { addToUpNext } from '../../store/upNext'
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  mswServer.use(
+    ...createPodcastHandlers({ shows: [scienceShow], episodes: buildEpisodes(scienceShow, 70) })
+  )
+})
+afterEach(() => jest.useRealTimers())
+
+/** Opens a tab, then the row with each of `rowTitles`, and returns the last list. */
+async function openList({ device: { carDisplay } }, tabTitle, ...rowTitles) {
+  let entries = await carDisplay.simulateTabsRequest()
+  let list
+  for (const title of [tabTitle, ...rowTitles]) {
+    list = await waitForResult(
+      carDisplay.simulateListRequest(entries.find((entry) => entry.title === title).id)
+    )
+    entries = list.sections.flatMap(({ rows }) => rows)
+  }
+  return { ...list, rows: entries, titles: entries.map(({ title }) => title) }
+}
+
+describe('radio in the car', () => {
+  it('plays a preset on a cold start, before the catalog has loaded', async () => {
+    const firstApp = await createHeadlessApp({ presets: [jazzStation] })
+    const app = await startIntegrations(
+      await firstApp.restart({ loadStations: () => new Promise(() => {}) })
+    )
+    const { rows } = await openList(app, 'Presets')
+
+    await waitForResult(app.device.carDisplay.simulateItemTap(rows[0].id))
+
+    expect(app.listLoadedUrls()).toEqual([jazzStation.streamUrl])
+  })
+
+  it('lists nearby stations by distance', async () => {
+    const { titles } = await openList(await createHeadlessApp(), 'Radio', 'Near me')
+
+    expect(titles).toEqual(['Meridian News', 'Blue Hour Jazz', 'Cascade Rock'])
+  })
+
+  it('lists the home country and does not prompt without location permission', async () => {
+    const app = await createHeadlessApp()
+    app.device.locationProvider.isGranted = false
+
+    const { title } = await openList(app, 'Radio', 'Near me')
+
+    expect([title, app.device.locationProvider.permissionRequestCount]).toEqual([
+      'United Kingdom',
+      0
+    ])
+  })
+
+  it('shows a loading row for a slow list, and the list once it has loaded', async () => {
+    let resolveStations
+    const firstApp = await createHeadlessApp()
+    const app = await startIntegrations(
+      await firstApp.restart({
+        loadStations: () => new Promise((resolve) => (resolveStations = resolve))
+      })
+    )
+    expect((await openList(app, 'Radio', 'Popular')).titles).toEqual(['Loading'])
+
+    resolveStations(testStations)
+
+    expect((await openList(app, 'Radio', 'Popular')).titles).toHaveLength(testStations.length)
+  })
+
+  it('says that there is no connection above the presets', async () => {
+    const app = await createHeadlessApp({ presets: [jazzStation] })
+    await app.setOnline(false)
+
+    expect((await openList(app, 'Presets')).titles).toEqual([
+      'No connection. Check your network.',
+      jazzStation.name
+    ])
+  })
+
+  it.each([
+    ['Presets', 'Airplane mode is on.'],
+    ['Radio', 'Airplane mode is on.'],
+    ['Brief', 'Airplane mode is on.'],
+    ['Podcasts', 'No downloads yet.']
+  ])('in airplane mode, the %s tab says %p', async (tabTitle, expected) => {
+    const app = await createHeadlessApp({ presets: [jazzStation] })
+    await app.dispatch(toggleAirplaneMode())
+
+    expect((await openList(app, tabTitle)).titles).toEqual([expected])
+  })
+})
+
+describe('podcasts in the car', () => {
+  const records = { follows: [buildFollow(scienceShow)] }
+
+  it('lists followed shows in their own section', async () => {
+    const { sections } = await openList(await createHeadlessApp({ records }), 'Podcasts')
+
+    expect(sections[1]).toMatchObject({ title: 'Following', rows: [{ title: scienceShow.title }] })
+  })
+
+  it("reaches the episodes past the server's first page", async () => {
+    const app = await createHeadlessApp({ records })
+
+    const { rows } = await openList(app, 'Podcasts', scienceShow.title, 'Next page ›')
+
+    expect(rows.filter(({ kind }) => kind === 'item')).toHaveLength(20)
+  })
+
+  it('lists the shows of a category', async () => {
+    const { titles } = await openList(
+      await createHeadlessApp(),
+      'Podcasts',
+      'Categories',
+      scienceShow.category
+    )
+
+    expect(titles).toEqual([scienceShow.title])
+  })
+
+  it('lists Up Next', async () => {
+    const app = await createHeadlessApp()
+    await app.dispatch(addToUpNext(scienceEpisodes[1].id))
+
+    expect((await openList(app, 'Podcasts', 'Up Next')).titles).toEqual([scienceEpisodes[1].title])
+  })
+})
+
+describe('Now Playing in the car', () => {
+  it('saves the station with the heart', async () => {
+    const app = await createHeadlessApp()
+    await app.playStation(jazzStation)
+
+    await app.device.carDisplay.simulateButtonPress('save')
+
+    expect(app.select(selectIsPreset, jazzStation.id)).toBe(true)
+  })
+
+  it('follows the show of an episode', async () => {
+    const app = await createHeadlessApp()
+    await app.playEpisode(scienceEpisodes[0])
+
+    await waitForResult(app.device.carDisplay.simulateButtonPress('save'))
+
+    expect(app.select(selectIsFollowing, scienceShow.id)).toBe(true)
+  })
+
+  it('fills the heart when the station is saved on the phone', async () => {
+    const app = await createHeadlessApp()
+    await app.playStation(jazzStation)
+
+    await app.dispatch(togglePreset(jazzStation.id))
+
+    expect(app.device.carDisplay.getNowPlayingButtons()[0].icon).toBe('heartFilled')
+  })
+
+  it('refreshes the lists after a change on the phone', async () => {
+    const app = await createHeadlessApp()
+    app.device.carDisplay.simulateConnection(true)
+    await app.dispatch(togglePreset(jazzStation.id))
+    const refreshCount = app.device.carDisplay.getRefreshCount()
+
+    await app.dispatch(togglePreset(newsStation.id))
+
+    expect(app.device.carDisplay.getRefreshCount()).toBeGreaterThan(refreshCount)
+  })
+})

@@ -1,0 +1,177 @@
+import { createHeadlessApp, waitForResult } from '../../../test/createHeadlessApp'
+import { scienceEpisodes, scienceShow } from '../../../test/factories/podcasts'
+import {
+  buildStation,
+  buildStations,
+  jazzStation,
+  testStations
+} from '../../../test/factories/stations'
+import { createPodcastHandlers } from '../../../test/handlers/podcasts'
+import { mswServer } from '../../../test/mswServer'
+import { pausePlayback, selectCurrentItem } from '../../store/player'
+import { saveEpisodePosition } from '../../store/positions'
+import { toggleAirplaneMode } from '../../store/settings'
+import { saveCustomStation } from '../../store/stations'
+import { selectVoiceChoice } from '../../store/ui'
+
+import { resolveVoiceRequest } from './resolveVoiceRequest'
+
+const stations = [
+  ...testStations,
+  buildStation({ id: 'second-jazz', name: 'Jazz', genres: ['jazz'], popularity: 10 }),
+  buildStation({ id: 'harbor-4', name: 'Harbor Radio 4' }),
+  buildStation({ id: 'harbor-4-extra', name: 'Harbor Radio 4 Extra' }),
+  buildStation({ id: 'kzzt', name: 'KZZT 90.3 FM' }),
+  buildStation({ id: 'lodz', name: 'Radio Łódź' })
+]
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  mswServer.use(...createPodcastHandlers({ shows: [scienceShow], episodes: scienceEpisodes }))
+})
+afterEach(() => jest.useRealTimers())
+
+const sendRequest = (app, request) =>
+  waitForResult(app.device.voiceAssistant.simulateRequest(request))
+const getCurrentId = (app) => app.select(selectCurrentItem)?.id
+
+describe('a spoken name', () => {
+  it.each([
+    ['Harbor Radio four', 'harbor-4'],
+    ['k z z t', 'kzzt'],
+    ['radio lodz', 'lodz'],
+    ['Meridean News', 'meridian-news'],
+    ['Cascade Seattle', 'cascade-rock'],
+    ['drift wave', 'driftwave']
+  ])('%p plays %p', async (query, expectedId) => {
+    const app = await createHeadlessApp({ stations })
+
+    await sendRequest(app, { query })
+
+    expect(getCurrentId(app)).toBe(expectedId)
+  })
+
+  it('finds a station that the user added', async () => {
+    const app = await createHeadlessApp({ stations })
+    const stationId = app.store.dispatch(
+      saveCustomStation({ name: 'Garden Shed', streamUrl: 'https://shed.example.com/live' })
+    )
+
+    await sendRequest(app, { query: 'garden shed' })
+
+    expect(getCurrentId(app)).toBe(stationId)
+  })
+
+  it('offers a choice between two matches and plays neither', async () => {
+    const app = await createHeadlessApp({ stations })
+
+    const { outcome, matches } = await sendRequest(app, { query: 'Harbor' })
+
+    expect([outcome, matches.length, getCurrentId(app)]).toEqual(['choice', 2, undefined])
+  })
+
+  it('offers five of many matches, a saved one first', async () => {
+    const manyStations = buildStations(9, { name: 'Kiss FM' })
+    const app = await createHeadlessApp({ stations: manyStations, presets: [manyStations[8]] })
+
+    const { matches } = await sendRequest(app, { query: 'kiss fm' })
+
+    expect(matches.map(({ id }) => JSON.parse(id).id)).toEqual(
+      [9, 1, 2, 3, 4].map((number) => `station-${number}`)
+    )
+  })
+
+  it('lists the matches on screen when the assistant cannot ask', async () => {
+    const app = await createHeadlessApp({ stations })
+
+    await sendRequest(app, { query: 'Harbor', canAsk: false })
+
+    expect(app.select(selectVoiceChoice)).toHaveLength(2)
+  })
+
+  it('says that an unknown name was not found', async () => {
+    const app = await createHeadlessApp({ stations })
+
+    expect(await sendRequest(app, { query: 'Quasar Quiz' })).toMatchObject({
+      outcome: 'notFound',
+      message: "Kilocycle couldn't find “Quasar Quiz”."
+    })
+  })
+
+  it('is answered with the airplane message while the switch is on', async () => {
+    const app = await createHeadlessApp({ stations })
+    await app.dispatch(toggleAirplaneMode())
+
+    expect(await sendRequest(app, { query: 'Driftwave' })).toMatchObject({
+      outcome: 'unavailable',
+      message: 'Airplane mode is on.'
+    })
+  })
+})
+
+describe('a spoken genre', () => {
+  it('plays its most popular station, not the station with that name', async () => {
+    const app = await createHeadlessApp({ stations })
+
+    await sendRequest(app, { query: 'some jazz' })
+
+    expect(getCurrentId(app)).toBe(jazzStation.id)
+  })
+
+  it('tries the next station when the first fails', async () => {
+    const app = await createHeadlessApp({ stations })
+    app.audioPlayer.getLoadResult = ({ url }) =>
+      url === jazzStation.streamUrl ? 'failed' : 'playing'
+
+    await sendRequest(app, { genreNames: ['Jazz'] })
+
+    expect(getCurrentId(app)).toBe('second-jazz')
+  })
+})
+
+describe('a spoken show', () => {
+  it('plays the newest episode', async () => {
+    const app = await createHeadlessApp({ stations })
+
+    await sendRequest(app, { query: 'slow tides' })
+
+    expect(getCurrentId(app)).toBe(scienceEpisodes[0].id)
+  })
+
+  it('resumes an unfinished episode', async () => {
+    const app = await createHeadlessApp({ stations })
+    await app.dispatch(
+      saveEpisodePosition({ episodeId: scienceEpisodes[2].id, positionSec: 300, completed: false })
+    )
+
+    await sendRequest(app, { query: 'slow tides' })
+
+    expect(getCurrentId(app)).toBe(scienceEpisodes[2].id)
+  })
+})
+
+describe('other requests', () => {
+  it.each([
+    ['the news', 'latestBrief'],
+    ["today's brief", 'latestBrief'],
+    ['news', 'genre']
+  ])('takes %p to mean %p', async (query, expectedType) => {
+    const { store } = await createHeadlessApp({ stations })
+
+    const { matches } = await store.dispatch(
+      resolveVoiceRequest({ query, genreNames: [], mediaType: null })
+    )
+
+    expect(matches[0].target.type).toBe(expectedType)
+  })
+
+  it('resumes the last item for an empty request', async () => {
+    const app = await createHeadlessApp({ stations })
+    await app.playStation(jazzStation)
+    await app.dispatch(pausePlayback())
+
+    await sendRequest(app, { query: '' })
+
+    expect(app.getStatus()).toBe('playing')
+  })
+})

@@ -1,0 +1,77 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+
+import { i18n } from '../../i18n'
+import {
+  createStationMedia,
+  selectIsPlaybackIntended,
+  selectNowPlaying,
+  selectPlayerErrorKey,
+  selectPlayerStatus
+} from '../../store/player'
+import { selectPresetStationIds } from '../../store/presets'
+import { selectIsNetworkAllowed } from '../../store/runtime'
+import { selectKnownStation, selectLastStationId } from '../../store/stations'
+import { describeArtwork } from '../artwork'
+
+const MAX_PRESET_COUNT = 4
+
+const selectFirstPresets = createSelector(
+  [selectPresetStationIds, (state) => state.stations, (state) => state.records],
+  (stationIds, stations, records) =>
+    stationIds
+      .map((stationId) => selectKnownStation({ stations, records }, stationId))
+      .filter(Boolean)
+      .slice(0, MAX_PRESET_COUNT),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+)
+
+function selectLastStation(state) {
+  const stationId = selectLastStationId(state)
+  return stationId ? selectKnownStation(state, stationId) : undefined
+}
+
+function selectStatusKey(state) {
+  const status = selectPlayerStatus(state)
+  if (status === 'error') return selectPlayerErrorKey(state)
+  if (status === 'playing' && selectNowPlaying(state).station) return 'integrations.widgets.live'
+  return `integrations.widgets.${status}`
+}
+
+/** The WidgetSnapshot. It has no position or song title, so it changes only with the playback state. */
+export const selectWidgetSnapshot = createSelector(
+  [
+    selectNowPlaying,
+    selectIsPlaybackIntended,
+    selectStatusKey,
+    selectFirstPresets,
+    selectLastStation,
+    selectIsNetworkAllowed
+  ],
+  (nowPlaying, isPlaybackIntended, statusKey, presets, lastStation, isNetworkAllowed) => {
+    function describeMedia({ item, title, subtitle, artworkUrl, showId }) {
+      const artwork = {
+        style: showId ? 'cover' : 'plate',
+        id: showId ?? item.id,
+        title,
+        imageUrl: artworkUrl
+      }
+      return {
+        id: item.id,
+        title,
+        subtitle,
+        artwork: describeArtwork(artwork, isNetworkAllowed),
+        isPlaying: isPlaybackIntended && nowPlaying?.item.id === item.id
+      }
+    }
+    const describeStation = (station) => describeMedia(createStationMedia(station))
+
+    return {
+      nowPlaying: nowPlaying && describeMedia(nowPlaying),
+      statusText: i18n.t(statusKey),
+      presets: presets.map(describeStation),
+      lastStation: lastStation ? describeStation(lastStation) : null,
+      noticeText: isNetworkAllowed ? null : i18n.t('general.airplaneModeOn')
+    }
+  }
+)
