@@ -48,9 +48,13 @@ func (service *Service) fetchNewShow(ctx context.Context, feedURL string) (Show,
 	if err != nil {
 		return Show{}, err
 	}
-	showID, err := service.assignFeedURLs(ctx, result.urls)
+	showID, err := service.registerFeed(ctx, result)
 	if err != nil {
 		return Show{}, err
+	}
+	// Only its own refresh changes an existing show: this download may come from a URL that the show has left.
+	if show, err := service.GetShow(ctx, showID); !errors.Is(err, ErrNotFound) {
+		return show, err
 	}
 	if err := service.storeDownload(ctx, showID, result); err != nil {
 		return Show{}, err

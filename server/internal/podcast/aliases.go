@@ -75,45 +75,61 @@ func findOrCreateShows(tx *gorm.DB, feedURLs []string) ([]string, error) {
 	return showIDs, nil
 }
 
-// assignFeedURLs makes feedURLs, the steps of a move, lead to one show, and returns its id: the show known under
-// the latest of them, or else a new one.
-func (service *Service) assignFeedURLs(ctx context.Context, feedURLs []string) (showID string, err error) {
+// registerFeed returns the id of the show at the last URL of a download, which it creates if there is none.
+//
+// Here and in moveShow only the last URL selects a show. Anybody can turn a URL of their own into an alias of a
+// popular show by redirecting it there, so an alias earlier in a chain must not change that show or speak for it.
+func (service *Service) registerFeed(ctx context.Context, result download) (showID string, err error) {
 	err = service.changeAliases(ctx, func(tx *gorm.DB) error {
-		knownIDs, err := findShowIDs(tx, feedURLs)
+		showIDs, err := findOrCreateShows(tx, []string{result.getFeedURL()})
 		if err != nil {
 			return err
 		}
-		knownIDs = slices.DeleteFunc(knownIDs, func(id string) bool { return id == "" })
-		if len(knownIDs) == 0 {
-			if knownIDs, err = findOrCreateShows(tx, feedURLs[len(feedURLs)-1:]); err != nil {
-				return err
-			}
-		}
-		showID = knownIDs[len(knownIDs)-1]
-
-		for _, knownID := range knownIDs {
-			if err := supersedeShow(tx, knownID, showID); err != nil {
-				return err
-			}
-		}
-		aliases := make([]feedAlias, len(feedURLs))
-		for index, feedURL := range feedURLs {
-			aliases[index] = feedAlias{URLHash: hashFeedURL(feedURL), ShowID: showID}
-		}
-		return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(aliases).Error
+		showID = showIDs[0]
+		return addAliases(tx, showID, result.urls)
 	})
 	if err != nil {
-		return "", fmt.Errorf("assign feed URLs to a show: %w", err)
+		return "", fmt.Errorf("register feed: %w", err)
 	}
 	return showID, nil
+}
+
+// moveShow points a show at the last URL of a download that started at the show's own feed.
+func (service *Service) moveShow(ctx context.Context, showID string, result download) error {
+	err := service.changeAliases(ctx, func(tx *gorm.DB) error {
+		knownIDs, err := findShowIDs(tx, []string{result.getFeedURL()})
+		if err != nil {
+			return err
+		}
+		targetID := cmp.Or(knownIDs[0], showID)
+		if targetID != showID {
+			if err := supersedeShow(tx, showID, targetID); err != nil {
+				return err
+			}
+		}
+		if err := addAliases(tx, targetID, result.urls); err != nil {
+			return err
+		}
+		return tx.Model(&Show{ID: showID}).Update("feed_url", result.getFeedURL()).Error
+	})
+	if err != nil {
+		return fmt.Errorf("move show: %w", err)
+	}
+	return nil
+}
+
+// addAliases leaves a URL that already names a show as it is.
+func addAliases(tx *gorm.DB, showID string, feedURLs []string) error {
+	aliases := make([]feedAlias, len(feedURLs))
+	for index, feedURL := range feedURLs {
+		aliases[index] = feedAlias{URLHash: hashFeedURL(feedURL), ShowID: showID}
+	}
+	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(aliases).Error
 }
 
 // supersedeShow handles a feed that has moved to the URL of another show. The other show takes over its URLs and
 // its directory entry, so that the feed is listed once. The superseded show keeps working for its followers.
 func supersedeShow(tx *gorm.DB, supersededID, showID string) error {
-	if supersededID == showID {
-		return nil
-	}
 	statements := []string{
 		`UPDATE feed_aliases SET show_id = @show WHERE show_id = @superseded`,
 		`UPDATE shows SET (region, directory_source, directory_rank) =
@@ -123,7 +139,7 @@ func supersedeShow(tx *gorm.DB, supersededID, showID string) error {
 	}
 	for _, statement := range statements {
 		if err := tx.Exec(statement, map[string]any{"show": showID, "superseded": supersededID}).Error; err != nil {
-			return fmt.Errorf("supersede show_id=%s by show_id=%s: %w", supersededID, showID, err)
+			return fmt.Errorf("supersede show: %w", err)
 		}
 	}
 	return nil

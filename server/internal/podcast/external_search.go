@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"slices"
 	"strconv"
+	"strings"
 	"time"
 
 	"kilocycle.app/server/internal/feed"
@@ -52,7 +53,9 @@ func (service *Service) IsExternalSearchEnabled() bool {
 // It stores nothing, because providers forbid building a database from their replies.
 // It fails with ErrProviderUnavailable or a *ratelimit.ExceededError.
 func (service *Service) SearchExternalDirectory(ctx context.Context, query, clientIP string) ([]ExternalShow, error) {
-	if !service.IsExternalSearchEnabled() || len(splitSearchWords(query)) == 0 {
+	// A feed URL pasted into the search field can hold a private token, which the provider must not see.
+	isURL := strings.Contains(query, "://")
+	if !service.IsExternalSearchEnabled() || isURL || len(splitSearchWords(query)) == 0 {
 		return nil, nil
 	}
 	if err := service.consumeSearchQuota(ctx, clientIP); err != nil {

@@ -100,3 +100,13 @@ func TestExternalSearchSharesTheQuotaBetweenClients(t *testing.T) {
 	assertEqual(t, []string{"external_searches_per_ip", "external_searches"}, exceededRules)
 	assertEqual(t, 2, len(f.publisher.ListRequests(searchPath)))
 }
+
+func TestExternalSearchDoesNotForwardAURL(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider("")
+
+	f.searchExternally("https://a.example/feed?token=secret")
+
+	assertEqual(t, 0, len(f.publisher.ListRequests(searchPath)))
+}

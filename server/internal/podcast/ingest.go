@@ -28,7 +28,6 @@ func (service *Service) storeDownload(ctx context.Context, showID string, result
 			return err
 		}
 		show := mergeShow(storedShow, result.feed, episodeCount)
-		show.FeedURL = result.getFeedURL()
 		if show != storedShow {
 			if err := updateShow(tx, show); err != nil {
 				return fmt.Errorf("update show: %w", err)
@@ -37,7 +36,7 @@ func (service *Service) storeDownload(ctx context.Context, showID string, result
 		return service.recordSuccess(tx, showID, result)
 	})
 	if err != nil {
-		return fmt.Errorf("store feed show_id=%s: %w", showID, err)
+		return fmt.Errorf("store feed item_count=%d: %w", len(result.feed.Items), err)
 	}
 	return nil
 }
@@ -56,7 +55,6 @@ func mergeShow(show Show, parsedFeed feed.Feed, episodeCount int) Show {
 
 func updateShow(tx *gorm.DB, show Show) error {
 	return tx.Table("shows").Where("id = ?", show.ID).Updates(map[string]any{
-		"feed_url":      show.FeedURL,
 		"title":         show.Title,
 		"publisher":     show.Publisher,
 		"category":      show.Category,

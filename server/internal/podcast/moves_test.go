@@ -139,3 +139,46 @@ func TestHashFeedURL(t *testing.T) {
 		}
 	}
 }
+
+// addListedShowWithAlias returns a listed show, and a URL that redirected to it when it was added.
+func (f *fixture) addListedShowWithAlias() (show Show, aliasURL string) {
+	entry := f.publishEntry("Popular", "Europe", "")
+	f.syncDirectory(entry)
+	aliasURL = f.publisher.ServeRedirect("/alias.xml", http.StatusMovedPermanently, entry.FeedURL)
+	return f.addShow(aliasURL), aliasURL
+}
+
+func TestFeedServedAtAnAliasDoesNotReplaceTheShow(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	show, aliasURL := f.addListedShowWithAlias()
+	f.publisher.ServeBody("/alias.xml", feedtest.NewDocument(3).String())
+
+	assertEqual(t, show, f.addShow(f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, aliasURL)))
+}
+
+func TestMoveThroughAnAliasDoesNotTakeTheDirectoryEntry(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	_, aliasURL := f.addListedShowWithAlias()
+	movingShow := f.addShow(f.publish(feedtest.NewDocument(1)))
+	targetShow := f.addShow(f.publishEntry("Target", "", "").FeedURL)
+	f.publish(newMovedDocument(1, aliasURL))
+	f.publisher.ServeBody("/alias.xml", newMovedDocument(1, targetShow.FeedURL).String())
+
+	f.refreshShow(movingShow)
+
+	assertEqual(t, []string{"Popular"}, f.listShowTitles(ShowFilter{}))
+}
+
+func TestAddThroughAKnownShowDoesNotGiveItTheFinalURL(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	intermediateShow := f.addShow(f.publish(feedtest.NewDocument(1)))
+	finalURL := f.publishEntry("Final", "", "").FeedURL
+	f.publish(newMovedDocument(1, finalURL))
+
+	f.addShow(f.publisher.ServeBody("/start.xml", newMovedDocument(1, intermediateShow.FeedURL).String()))
+
+	assertEqual(t, finalURL, f.addShow(finalURL).FeedURL)
+}

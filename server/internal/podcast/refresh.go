@@ -31,7 +31,7 @@ func (service *Service) RefreshShow(ctx context.Context, showID string) error {
 	var show Show
 	var state feedState
 	if err := errors.Join(db.Take(&show, "id = ?", showID).Error, db.Take(&state, "show_id = ?", showID).Error); err != nil {
-		return fmt.Errorf("read feed state show_id=%s: %w", showID, err)
+		return fmt.Errorf("read feed state: %w", err)
 	}
 
 	known := state
@@ -47,7 +47,7 @@ func (service *Service) RefreshShow(ctx context.Context, showID string) error {
 		return service.recordSuccess(db, showID, result)
 	}
 	if result.getFeedURL() != show.FeedURL {
-		if _, err := service.assignFeedURLs(ctx, result.urls); err != nil {
+		if err := service.moveShow(ctx, showID, result); err != nil {
 			return err
 		}
 	}
@@ -68,7 +68,7 @@ func (service *Service) recordSuccess(db *gorm.DB, showID string, result downloa
 
 func (service *Service) recordFailure(ctx context.Context, show Show, failureCount int, feedError *FeedError) error {
 	if err := ctx.Err(); err != nil {
-		return fmt.Errorf("refresh show_id=%s: %w", show.ID, err)
+		return fmt.Errorf("refresh show: %w", err)
 	}
 	logger := service.logger.With("code", feedError.Code, "failure_count", failureCount)
 	// Only a directory entry has a region. The id and the cause of any other show can give its private URL away.
@@ -91,7 +91,7 @@ func scheduleCheck(db *gorm.DB, showID string, delay time.Duration, columns map[
 	delaySec := delay.Seconds() * (1 + maxJitterRatio*rand.Float64()) //nolint:gosec // Jitter needs no secure source.
 	columns["next_check_at"] = gorm.Expr("now() + make_interval(secs => ?)", delaySec)
 	if err := db.Table("feeds").Where("show_id = ?", showID).Updates(columns).Error; err != nil {
-		return fmt.Errorf("schedule check show_id=%s: %w", showID, err)
+		return fmt.Errorf("schedule check delay=%s: %w", delay, err)
 	}
 	return nil
 }

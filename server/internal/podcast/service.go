@@ -1,4 +1,6 @@
 // Package podcast keeps a copy of publishers' feeds in PostgreSQL, and answers queries from that copy.
+//
+// Errors name no show or episode id, because they are logged and the id of an unlisted show leads to its private URL.
 package podcast
 
 import (
