@@ -554,7 +554,6 @@ components:
       maxLength: 200
     Preset:
       type: object
-      x-go-type: json.RawMessage
       required: [stationId, position, addedAt, updatedAt, deleted]
       properties:
         stationId:
@@ -565,7 +564,6 @@ components:
         deleted: { type: boolean }
     Follow:
       type: object
-      x-go-type: json.RawMessage
       required: [showId, followedAt, updatedAt, deleted]
       properties:
         showId:
@@ -575,7 +573,6 @@ components:
         deleted: { type: boolean }
     PlaybackPosition:
       type: object
-      x-go-type: json.RawMessage
       required: [episodeId, positionSec, completed, updatedAt]
       properties:
         episodeId:
@@ -586,7 +583,6 @@ components:
         deleted: { type: boolean }
     DownloadRule:
       type: object
-      x-go-type: json.RawMessage
       required: [showId, count, mode, createdAt, updatedAt, deleted]
       properties:
         showId:
@@ -599,7 +595,6 @@ components:
         deleted: { type: boolean }
     CustomStation:
       type: object
-      x-go-type: json.RawMessage
       required: [id, name, streamUrl, updatedAt, deleted]
       properties:
         id:

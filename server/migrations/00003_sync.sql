@@ -1,5 +1,6 @@
 -- +goose Up
--- A push locks its account's row here, so that revisions become visible in increasing order.
+-- A push advances its account's revision here by compare-and-swap, so that revisions become
+-- visible in increasing order.
 CREATE TABLE sync_states (
     account_id   uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
     revision     bigint NOT NULL DEFAULT 0,

@@ -116,7 +116,7 @@ func TestDeletedAccountIsRefusedAndItsEmailStartsEmpty(t *testing.T) {
 	r.expectFailure(call{route: "POST /sync", token: token, body: "{}"}, http.StatusUnauthorized, "account_deleted")
 	result := fetchJSON[apigen.SyncResult](r, call{route: "POST /sync", token: r.signIn(testEmail), body: "{}"})
 	if len(result.Presets) != 0 || databasetest.CountRows(t, r.db, "sync_records") != 0 {
-		t.Errorf("records remain; pulled presets = %s", result.Presets)
+		t.Errorf("records remain; pulled presets = %+v", result.Presets)
 	}
 }
 

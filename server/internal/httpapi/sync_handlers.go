@@ -1,8 +1,12 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"time"
+
+	"github.com/gofiber/fiber/v3"
 
 	"kilocycle.app/server/internal/httpapi/apigen"
 	"kilocycle.app/server/internal/usersync"
@@ -26,17 +30,38 @@ func (h syncHandlers) SyncRecords(ctx context.Context, request apigen.SyncRecord
 	if err != nil {
 		return nil, err
 	}
-	return apigen.SyncRecords200JSONResponse{
-		Presets:        result.Records[usersync.Presets],
-		Follows:        result.Records[usersync.Follows],
-		Positions:      result.Records[usersync.Positions],
-		DownloadRules:  result.Records[usersync.DownloadRules],
-		CustomStations: result.Records[usersync.CustomStations],
-		Rejected:       convertRejections(result.Rejected),
-		Cursor:         result.Cursor,
-		HasMore:        result.HasMore,
-		ServerTime:     convertTime(time.Now()),
-	}, nil
+	return syncResponse(result), nil
+}
+
+// syncResponse writes a SyncResult. The records are stored as JSON, so it copies them into the
+// body: passing them through encoding/json would take most of the time of a large pull.
+type syncResponse usersync.Result
+
+func (response syncResponse) VisitSyncRecordsResponse(c fiber.Ctx) error {
+	envelope, err := json.Marshal(fiber.Map{
+		"rejected":   convertRejections(response.Rejected),
+		"cursor":     response.Cursor,
+		"hasMore":    response.HasMore,
+		"serverTime": convertTime(time.Now()),
+	})
+	if err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSON)
+	body := c.Response()
+	body.AppendBody(bytes.TrimSuffix(envelope, []byte("}")))
+	for recordType, payloads := range response.Records {
+		body.AppendBodyString(`,"` + string(recordType) + `":[`)
+		for index, payload := range payloads {
+			if index > 0 {
+				body.AppendBodyString(",")
+			}
+			body.AppendBodyString(payload)
+		}
+		body.AppendBodyString("]")
+	}
+	body.AppendBodyString("}")
+	return nil
 }
 
 func convertRejections(rejections []usersync.Rejection) []apigen.RejectedRecord {

@@ -68,7 +68,7 @@ func (f fixture) decodePresets(result Result) []preset {
 	f.tb.Helper()
 	presets := make([]preset, len(result.Records[Presets]))
 	for index, payload := range result.Records[Presets] {
-		if err := json.Unmarshal(payload, &presets[index]); err != nil {
+		if err := json.Unmarshal([]byte(payload), &presets[index]); err != nil {
 			f.tb.Fatal(err)
 		}
 	}

@@ -1,7 +1,7 @@
 package usersync
 
 import (
-	"encoding/json"
+	"maps"
 	"strconv"
 	"strings"
 
@@ -13,43 +13,60 @@ const readChangesStatement = `
 	SELECT revision, record_type, record_key, payload FROM sync_records
 	WHERE account_id = ? AND revision > ? ORDER BY revision LIMIT ?`
 
-// pullRecords returns the changes after cursor and all winners, each key once, within
-// maxRecordsPerMessage. It removes from winners the keys that it finds among the changes.
-func pullRecords(db *gorm.DB, accountID uuid.UUID, cursor string, winners map[recordID]record) (Result, error) {
-	revision := parseCursor(accountID, cursor)
-	rows, err := db.Raw(readChangesStatement, accountID, revision, maxRecordsPerMessage+1).Rows()
-	if err != nil {
+// page collects a reply. It holds each key once, and at most maxRecordsPerMessage records.
+type page struct {
+	Result
+	// revision is that of the last change in the page.
+	revision int64
+	// unlistedWinners must be in the reply even if no change of the page has their key.
+	unlistedWinners map[recordID]record
+}
+
+// pullRecords returns the winners of a push and the changes after cursorRevision.
+func pullRecords(db *gorm.DB, accountID uuid.UUID, cursorRevision int64, pushed pushResult) (Result, error) {
+	reply := page{Result: Result{Records: map[RecordType][]string{}}, revision: cursorRevision, unlistedWinners: maps.Clone(pushed.winners)}
+	for _, recordType := range recordTypes {
+		reply.Records[recordType.name] = nil
+	}
+
+	if pushed.winners != nil && cursorRevision == pushed.previousRevision {
+		// The device was up to date, so the only changes are its own.
+		reply.revision = pushed.revision
+	} else if err := reply.addChanges(db, accountID); err != nil {
 		return Result{}, err
+	}
+	for id, winner := range reply.unlistedWinners {
+		reply.Records[id.recordType] = append(reply.Records[id.recordType], winner.payload)
+	}
+	reply.Cursor = getCursorPrefix(accountID) + strconv.FormatInt(reply.revision, 10)
+	return reply.Result, nil
+}
+
+func (reply *page) addChanges(db *gorm.DB, accountID uuid.UUID) error {
+	rows, err := db.Raw(readChangesStatement, accountID, reply.revision, maxRecordsPerMessage+1).Rows()
+	if err != nil {
+		return err
 	}
 	defer rows.Close()
 
-	result := Result{Records: make(map[RecordType][]json.RawMessage, len(recordTypes))}
-	for _, recordType := range recordTypes {
-		result.Records[recordType.name] = []json.RawMessage{}
-	}
-	remainingCount := maxRecordsPerMessage - len(winners)
-	var rowRevision int64
-	var rowType, rowKey string
-	var payload []byte
+	remainingCount := maxRecordsPerMessage - len(reply.unlistedWinners)
+	var revision int64
+	var recordType, key, payload string
 	for rows.Next() {
-		if err := rows.Scan(&rowRevision, &rowType, &rowKey, &payload); err != nil {
-			return Result{}, err
+		if err := rows.Scan(&revision, &recordType, &key, &payload); err != nil {
+			return err
 		}
-		id := recordID{RecordType(rowType), rowKey}
-		if _, isWinner := winners[id]; isWinner {
-			delete(winners, id)
+		id := recordID{RecordType(recordType), key}
+		if _, isWinner := reply.unlistedWinners[id]; isWinner {
+			delete(reply.unlistedWinners, id)
 		} else if remainingCount--; remainingCount < 0 {
-			result.HasMore = true
+			reply.HasMore = true
 			break
 		}
-		result.Records[id.recordType] = append(result.Records[id.recordType], payload)
-		revision = rowRevision
+		reply.Records[id.recordType] = append(reply.Records[id.recordType], payload)
+		reply.revision = revision
 	}
-	for id, winner := range winners {
-		result.Records[id.recordType] = append(result.Records[id.recordType], json.RawMessage(winner.payload))
-	}
-	result.Cursor = getCursorPrefix(accountID) + strconv.FormatInt(revision, 10)
-	return result, rows.Err()
+	return rows.Err()
 }
 
 // parseCursor returns 0 for a cursor that this account did not receive, which restarts the pull.

@@ -2,9 +2,10 @@ package usersync
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,7 +40,8 @@ type Request struct {
 
 // Result holds the winning version of each accepted record and one page of later changes.
 type Result struct {
-	Records  map[RecordType][]json.RawMessage
+	// Records has an entry for every record type, with the JSON text of each record.
+	Records  map[RecordType][]string
 	Rejected []Rejection
 	Cursor   string
 	HasMore  bool
@@ -74,10 +76,12 @@ func NewService(db *gorm.DB) (*Service, error) {
 	}
 	service := &Service{db: db}
 	for _, recordType := range recordTypes {
+		schema := document.Components.Schemas[recordType.schemaName].Value
 		service.parsers = append(service.parsers, recordParser{
-			recordType:  recordType.name,
-			keyProperty: recordType.keyProperty,
-			schema:      document.Components.Schemas[recordType.schemaName].Value,
+			recordType:    recordType.name,
+			keyProperty:   recordType.keyProperty,
+			schema:        schema,
+			propertyNames: slices.Sorted(maps.Keys(schema.Properties)),
 		})
 	}
 	return service, nil
@@ -91,15 +95,15 @@ func (service *Service) Sync(ctx context.Context, accountID uuid.UUID, request R
 		return Result{}, err
 	}
 	db := service.db.WithContext(ctx)
-	winners, overQuota, err := pushRecords(db, accountID, submissions)
+	pushed, err := pushRecords(db, accountID, submissions)
 	if err != nil {
 		return Result{}, fmt.Errorf("push records for account_id=%s: %w", accountID, err)
 	}
-	result, err := pullRecords(db, accountID, request.Cursor, winners)
+	result, err := pullRecords(db, accountID, parseCursor(accountID, request.Cursor), pushed)
 	if err != nil {
 		return Result{}, fmt.Errorf("pull records for account_id=%s: %w", accountID, err)
 	}
-	result.Rejected = append(invalid, overQuota...)
+	result.Rejected = append(invalid, pushed.rejected...)
 	return result, nil
 }
 

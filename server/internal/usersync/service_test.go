@@ -181,6 +181,24 @@ func TestPullDuringConcurrentPushesSkipsNothing(t *testing.T) {
 	}
 }
 
+func TestConcurrentPushesOfOneKeyKeepTheLatest(t *testing.T) {
+	f := newFixture(t)
+
+	var writers errgroup.Group
+	for position := 20; position > 0; position-- {
+		writers.Go(func() error {
+			presets := []any{buildPreset(position, baseTime.Add(time.Duration(position)*time.Second))}
+			_, err := f.service.Sync(t.Context(), f.accountID, Request{Records: map[RecordType][]any{Presets: presets}})
+			return err
+		})
+	}
+
+	if err := writers.Wait(); err != nil {
+		t.Fatal(err)
+	}
+	f.expectStoredPosition(20)
+}
+
 func TestStatementCountDoesNotDependOnTheRecordCount(t *testing.T) {
 	f := newFixture(t)
 	statementCount := 0
@@ -189,11 +207,12 @@ func TestStatementCountDoesNotDependOnTheRecordCount(t *testing.T) {
 		t.Fatal(err)
 	}
 
+	cursor := ""
 	for _, recordCount := range []int{1, 1000} {
 		statementCount = 0
-		f.sync("", buildPresets(fmt.Sprint(recordCount), recordCount, baseTime)...)
-		if statementCount != 4 {
-			t.Errorf("%d records took %d statements, expected 4", recordCount, statementCount)
+		cursor = f.sync(cursor, buildPresets(fmt.Sprint(recordCount), recordCount, baseTime)...).Cursor
+		if statementCount != 2 {
+			t.Errorf("%d records took %d statements, expected 2", recordCount, statementCount)
 		}
 	}
 }
