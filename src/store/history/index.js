@@ -1,4 +1,2 @@
 export { default } from './historySlice'
 export * from './historySlice'
-
-export function startHistoryListeners() {}

@@ -1,3 +1,1 @@
 export * from './positions'
-
-export function startPositionsListeners() {}

@@ -1,4 +1,2 @@
 export { default } from './upNextSlice'
 export * from './upNextSlice'
-
-export function startUpNextListeners() {}

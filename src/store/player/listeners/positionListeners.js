@@ -65,9 +65,11 @@ export function startPositionListeners(startListening) {
       cancelActiveListeners()
       if (!selectCurrentEpisodeId(getState())) return
 
-      const isSilent = (action, state) => selectPlayer(state).status !== 'playing'
-      while (!(await condition(isSilent, POSITION_SAVE_INTERVAL_MS))) {
-        savePosition(dispatch, getState())
+      const timer = setInterval(() => savePosition(dispatch, getState()), POSITION_SAVE_INTERVAL_MS)
+      try {
+        await condition((action, state) => selectPlayer(state).status !== 'playing')
+      } finally {
+        clearInterval(timer)
       }
     }
   })

@@ -24,6 +24,7 @@ function getRemainingMs(state) {
 /** "End of episode" stops playback in advanceListeners.js; only its fade is here. */
 export function startSleepTimerListeners(startListening) {
   let volume = 1
+  let timer
 
   function setFadeVolume({ device }, remainingMs) {
     const nextVolume = Math.min(Math.max(remainingMs / SLEEP_FADE_MS, 0), 1)
@@ -41,17 +42,23 @@ export function startSleepTimerListeners(startListening) {
     dispatch(sleepTimerChanged(null))
   }
 
+  function scheduleCheck(listenerApi) {
+    clearTimeout(timer)
+    const remainingMs = getRemainingMs(listenerApi.getState())
+    if (remainingMs === Infinity) return
+
+    const delayMs = Math.max(remainingMs - SLEEP_FADE_MS, FADE_STEP_MS)
+    timer = setTimeout(() => {
+      checkDeadline(listenerApi)
+      scheduleCheck(listenerApi)
+    }, delayMs)
+  }
+
   startListening({
     matcher: isAnyOf(sleepTimerChanged, playerCleared),
-    effect: async (action, listenerApi) => {
-      const { cancelActiveListeners, delay, getState, extra } = listenerApi
-      cancelActiveListeners()
-      setFadeVolume(extra, Infinity)
-
-      while (selectSleepTimer(getState())?.endsAt) {
-        await delay(Math.max(getRemainingMs(getState()) - SLEEP_FADE_MS, FADE_STEP_MS))
-        checkDeadline(listenerApi)
-      }
+    effect: (action, listenerApi) => {
+      setFadeVolume(listenerApi.extra, Infinity)
+      scheduleCheck(listenerApi)
     }
   })
 
@@ -61,6 +68,7 @@ export function startSleepTimerListeners(startListening) {
     effect: (action, listenerApi) => {
       const { device, lifecycle } = listenerApi.extra
       lifecycle.unsubscribeFunctions.push(
+        () => clearTimeout(timer),
         device.audioPlayer.subscribeToSource(({ type }) => {
           if (type === 'progress') checkDeadline(listenerApi)
         })
