@@ -1,4 +1,4 @@
-// Package feed reads podcast feeds and chapter files into clean values. It uses no network and no database.
+// Package feed reads podcast feeds, news feeds and chapter files into clean values. It uses no network and no database.
 package feed
 
 import (
