@@ -32,6 +32,7 @@ func newRootCommand() *cobra.Command {
 		newServeCommand(),
 		newFeedCommand(),
 		newDirectoryCommand(),
+		newBriefCommand(),
 		newMigrateCommand(),
 		newCrashesCommand(),
 	)

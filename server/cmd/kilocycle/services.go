@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/internal/auth"
+	"kilocycle.app/server/internal/brief"
 	"kilocycle.app/server/internal/config"
 	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi"
@@ -45,16 +46,26 @@ func buildServices(ctx context.Context, settings config.Config, db *gorm.DB, log
 		return nil, nil, err
 	}
 
+	briefService := brief.NewService(db)
+	registry.AddCleanup(briefService.DeleteExpired)
+	newsroomService, err := newNewsroom(settings.Newsroom, db, fetchClient, logger)
+	if err != nil {
+		return nil, nil, err
+	}
+	newsroomService.RegisterJobs(registry)
+
 	crashService := crash.NewService(db)
 	registry.AddCleanup(crashService.DeleteExpired)
 
 	app, err := httpapi.NewApp(settings.HTTP, httpapi.Services{
-		DB:       db,
-		Logger:   logger,
-		Auth:     authService,
-		Sync:     syncService,
-		Podcasts: podcastService,
-		Crashes:  crashService,
+		DB:        db,
+		Logger:    logger,
+		Auth:      authService,
+		Sync:      syncService,
+		Podcasts:  podcastService,
+		Briefs:    briefService,
+		PublicURL: settings.PublicURL,
+		Crashes:   crashService,
 	})
 	return app, registry, err
 }

@@ -15,6 +15,7 @@ import (
 	"kilocycle.app/server/internal/database"
 	"kilocycle.app/server/internal/httpapi"
 	"kilocycle.app/server/internal/httpclient"
+	"kilocycle.app/server/internal/newsroom"
 	"kilocycle.app/server/internal/podcast"
 )
 
@@ -27,6 +28,7 @@ type Config struct {
 	Database database.Config
 	Fetch    httpclient.Config
 	Podcast  podcast.Config
+	Newsroom newsroom.Config
 	HTTP     httpapi.Config
 	Auth     auth.Config
 }
@@ -37,6 +39,7 @@ func (config Config) Validate() error {
 		validatePublicURL(config.PublicURL),
 		config.Database.Validate(),
 		config.Podcast.Validate(),
+		config.Newsroom.Validate(),
 		config.HTTP.Validate(),
 		config.Auth.Validate(),
 	)

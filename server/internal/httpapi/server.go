@@ -3,6 +3,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"net/url"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -10,6 +11,7 @@ import (
 
 	"kilocycle.app/server/api"
 	"kilocycle.app/server/internal/auth"
+	"kilocycle.app/server/internal/brief"
 	"kilocycle.app/server/internal/crash"
 	"kilocycle.app/server/internal/httpapi/apigen"
 	"kilocycle.app/server/internal/podcast"
@@ -31,7 +33,10 @@ type Services struct {
 	Auth     *auth.Service
 	Sync     *usersync.Service
 	Podcasts *podcast.Service
+	Briefs   *brief.Service
 	Crashes  *crash.Service
+	// PublicURL is the base of the absolute URLs in replies.
+	PublicURL url.URL
 }
 
 // handlers implements apigen.StrictServerInterface with one embedded struct per feature.
@@ -40,12 +45,9 @@ type handlers struct {
 	authHandlers
 	syncHandlers
 	podcastHandlers
+	briefHandlers
 	crashHandlers
-	pendingHandlers
 }
-
-// pendingHandlers supplies the operations whose feature has no handlers yet.
-type pendingHandlers struct{ apigen.StrictServerInterface }
 
 func newHandlers(services Services) handlers {
 	return handlers{
@@ -53,6 +55,7 @@ func newHandlers(services Services) handlers {
 		authHandlers:    authHandlers{service: services.Auth},
 		syncHandlers:    syncHandlers{service: services.Sync},
 		podcastHandlers: podcastHandlers{podcasts: services.Podcasts},
+		briefHandlers:   briefHandlers{briefs: services.Briefs, publicURL: services.PublicURL},
 		crashHandlers:   crashHandlers{service: services.Crashes},
 	}
 }
@@ -80,7 +83,9 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 		EnableIPValidation: true,
 	})
 	useCommonMiddleware(app, config, services.Logger)
-	apigen.RegisterHandlersWithOptions(app, apigen.NewStrictHandler(newHandlers(services), nil), apigen.FiberServerOptions{
+	apiHandlers := newHandlers(services)
+	apiHandlers.briefHandlers.registerRoutes(app)
+	apigen.RegisterHandlersWithOptions(app, apigen.NewStrictHandler(apiHandlers, nil), apigen.FiberServerOptions{
 		HandlerMiddlewares: []apigen.HandlerMiddlewareFunc{
 			operations.applyTimeout,
 			newAuthenticator(operations, services.Auth),
