@@ -83,6 +83,7 @@ export function formatOpml({ title, feeds }) {
 
 // The document is not validated, because several apps export unescaped ampersands.
 function parseDocument(text) {
+  if (text.trim() === '') throw new OpmlError('no_feeds', 'text is empty')
   if (text.includes('\0')) throw new OpmlError('not_utf8', 'text contains NUL characters')
   if (!/<opml[\s>]/i.test(text)) throw new OpmlError('not_opml', 'text has no <opml> start tag')
   if (!/<\/opml\s*>/i.test(text)) throw new OpmlError('truncated', 'text has no </opml> end tag')

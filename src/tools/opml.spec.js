@@ -77,7 +77,7 @@ describe('parseOpml', () => {
     ['too_many_feeds', wrapOutlines(createOutlines(MAX_OPML_FEED_COUNT + 1))],
     ['no_feeds', wrapOutlines('<outline text="Empty folder"/>')],
     ['not_opml', '<rss><channel/></rss>'],
-    ['not_opml', ''],
+    ['no_feeds', ''],
     ['truncated', wrapOutlines(TIDES_OUTLINE).slice(0, -10)],
     ['not_utf8', [...wrapOutlines(TIDES_OUTLINE)].join('\0')]
   ])('rejects with the code %s', (expectedCode, text) => {

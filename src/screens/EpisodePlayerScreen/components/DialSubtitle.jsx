@@ -5,11 +5,13 @@ import { Pressable } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCurrentChapters, selectCurrentChapterIndex } from '../../../store/chapters'
-import { seekTo } from '../../../store/player'
+import { seekTo, selectPlayerStatus } from '../../../store/player'
 import { colors } from '../../../styles'
 import { KcIcon, KcSheet, KcText } from '../../../ui'
 import { usePlaybackNote } from '../../components'
 import { ChapterRows } from '../../components/podcasts'
+
+const STATUSES_WITH_NOTE = ['loading', 'reconnecting', 'error']
 
 /** The playback status, else the show and the chapter. A tap opens the chapters, else the show. */
 export function DialSubtitle({ episodeId, showId, showTitle, isCompact }) {
@@ -17,7 +19,9 @@ export function DialSubtitle({ episodeId, showId, showTitle, isCompact }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const note = usePlaybackNote()
+  const playbackNote = usePlaybackNote()
+  const status = useSelector(selectPlayerStatus)
+  const note = STATUSES_WITH_NOTE.includes(status) ? playbackNote : null
   const chapters = useSelector(selectCurrentChapters)
   const chapterIndex = useSelector(selectCurrentChapterIndex)
   const hasChapters = chapters.length > 0

@@ -55,7 +55,9 @@ export function EpisodeDial({ episodeId, isCompact }) {
           isCompact={isCompact}
         />
         <ChapterMarks width={artworkArea.width} />
-        <Scrubber width={artworkArea.width} />
+        <View testID="scrubber">
+          <Scrubber width={artworkArea.width} />
+        </View>
       </View>
     </KcGlass>
   )

@@ -31,7 +31,6 @@ export function Scrubber({ width }) {
   const handleDrag = (event) => setDraggedPositionSec(getPositionSec(event))
 
   const panGesture = usePanGesture({
-    testID: 'scrubber-gesture',
     enabled: hasDuration && width > 0,
     minDistance: 0,
     runOnJS: true,

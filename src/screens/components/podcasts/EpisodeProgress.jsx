@@ -20,14 +20,14 @@ function selectSteppedPositionSec(state) {
  * position in steps of 10 s, and the duration that the player measured.
  */
 export function useEpisodeProgress(episode) {
-  const savedPosition = useSelector((state) => selectEpisodePosition(state, episode.id))
+  const selectSavedPosition = (state) => selectEpisodePosition(state, episode.id)
   const liveDurationSec = useSelector((state) =>
     selectCurrentEpisodeId(state) === episode.id ? selectDurationSec(state) : 0
   )
   const positionSec = useSelector((state) =>
-    liveDurationSec > 0 ? selectSteppedPositionSec(state) : savedPosition?.positionSec
+    liveDurationSec > 0 ? selectSteppedPositionSec(state) : selectSavedPosition(state)?.positionSec
   )
-  const completed = Boolean(savedPosition?.completed)
+  const completed = useSelector((state) => Boolean(selectSavedPosition(state)?.completed))
 
   return {
     ...describeProgress(liveDurationSec || episode.durationSec, { positionSec, completed }),
