@@ -44,6 +44,9 @@ func buildScenarios(r *replica) []scenario {
 		buildFixedScenario("GET healthz", call{route: "GET /healthz"}),
 		buildFixedScenario("GET readyz", call{route: "GET /readyz"}),
 		buildFixedScenario("POST crashes", call{route: "POST /crashes", body: testCrashJSON}),
+		buildFixedScenario("GET brief today", call{route: "GET /brief/today"}),
+		buildFixedScenario("GET brief by date", call{route: "GET /brief/" + time.Now().UTC().Format(time.DateOnly)}),
+		buildFixedScenario("GET story audio", call{route: "GET /brief/stories/story-1/audio.mp3"}),
 		buildFixedScenario("GET station page", call{route: "GET /station/jazz"}),
 		buildFixedScenario("GET style sheet", call{route: "GET /static/receiver.css"}),
 		buildFixedScenario("GET association file", call{route: "GET /.well-known/apple-app-site-association"}),
@@ -121,6 +124,7 @@ func (f loadFixture) buildAuthScenarios() []scenario {
 		{"POST auth email inspect", func(index int) call {
 			return call{route: "POST /auth/email/inspect", body: `{"token":"` + f.insertLink(index) + `"}`}
 		}},
+		{"GET email page", func(index int) call { return call{route: "GET /auth/email?token=" + f.insertLink(index)} }},
 		{"POST auth email verify", func(index int) call { return buildEmailVerifyCall(f.insertLink(index)) }},
 		{"POST auth session renew", func(index int) call { return call{route: "POST /auth/session/renew", token: f.tokens[index]} }},
 		{"DELETE auth session", func(int) call { return call{route: "DELETE /auth/session", token: f.insertAccount()} }},

@@ -88,7 +88,7 @@ func TestForwardedForCountsOnlyFromATrustedProxy(t *testing.T) {
 	}
 }
 
-func TestRequestsFromOneIPAreLimited(t *testing.T) {
+func TestRequestsFromOneIPAreLimitedExceptProbes(t *testing.T) {
 	d := newTestDeployment(t)
 	d.environment["REQUESTS_PER_IP_PER_MINUTE"] = "2"
 	r := d.startReplica()
@@ -96,6 +96,7 @@ func TestRequestsFromOneIPAreLimited(t *testing.T) {
 	r.send(call{route: "GET /shows"}, http.StatusOK)
 
 	r.expectFailure(call{route: "GET /shows"}, http.StatusTooManyRequests, "rate_limited")
+	r.send(call{route: "GET /readyz"}, http.StatusOK)
 }
 
 func TestMalformedRequestsAreRefused(t *testing.T) {

@@ -12,7 +12,9 @@ import (
 
 func TestParseNewsReadsAnArticle(t *testing.T) {
 	const link = "https://wire.example/a"
-	wrapRSS := func(item string) string { return `<rss version="2.0"><channel><item>` + item + `</item></channel></rss>` }
+	wrapRSS := func(item string) string {
+		return `<rss version="2.0"><channel><item>` + item + `</item></channel></rss>`
+	}
 	wrapAtom := func(entry string) string {
 		return `<feed xmlns="http://www.w3.org/2005/Atom"><entry><link href="/a"/>` + entry + `</entry></feed>`
 	}

@@ -103,7 +103,9 @@ func newIPLimiter(requestsPerMinute int) fiber.Handler {
 		Max:            rule.Limit,
 		Expiration:     rule.Window,
 		DisableHeaders: true,
-		KeyGenerator:   func(c fiber.Ctx) string { return getClientIP(c.Context()) },
-		LimitReached:   func(fiber.Ctx) error { return &ratelimit.ExceededError{Rule: rule, RetryAfter: rule.Window} },
+		// A load balancer's probes can share its address with clients, and must not fail for that.
+		Next:         func(c fiber.Ctx) bool { return c.Path() == "/healthz" || c.Path() == "/readyz" },
+		KeyGenerator: func(c fiber.Ctx) string { return getClientIP(c.Context()) },
+		LimitReached: func(fiber.Ctx) error { return &ratelimit.ExceededError{Rule: rule, RetryAfter: rule.Window} },
 	})
 }

@@ -1,5 +1,5 @@
 -- The data of BenchmarkRoutes: 10,000 accounts with 100 records each, one account of 100,000
--- records, and 10,000 shows with 100 episodes each.
+-- records, 10,000 shows with 100 episodes each, and today's brief.
 INSERT INTO accounts (id, email, verified_email)
 SELECT md5('account-' || n)::uuid, 'listener' || n || '@example.com', 'listener' || n || '@example.com'
 FROM generate_series(0, 10000) AS n;
@@ -33,3 +33,10 @@ SELECT 'episode-' || n, 'show-' || n / 100, digest, 'Episode ' || digest, repeat
     'http://127.0.0.1/audio/' || digest || '.mp3', 'audio/mpeg', 30000000, '', 1800,
     timestamptz '2026-01-01' - n % 100 * interval '1 day', 0, true, digest, '', repeat('<p>' || digest || '</p>', 8)
 FROM generate_series(0, 999999) AS n, md5(n::text) AS digest;
+
+INSERT INTO brief_editions VALUES ((now() AT TIME ZONE 'UTC')::date, now());
+
+INSERT INTO brief_stories (id, edition_date, story_order, headline, summary_text, source_name, source_url, duration_sec, reports, audio)
+SELECT 'story-' || n, (now() AT TIME ZONE 'UTC')::date, n, 'Headline ' || n, repeat('word ', 150), 'Wire',
+    'https://wire.example/' || n, 60, '[]', convert_to(repeat('a', 480000), 'UTF8')
+FROM generate_series(1, 8) AS n;
