@@ -5,9 +5,11 @@ import (
 	"encoding/xml"
 	"errors"
 	"fmt"
+	"io"
 	"regexp"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/mmcdole/gofeed"
 	"golang.org/x/net/html/charset"
@@ -22,7 +24,9 @@ const (
 	maxElementDepth = 100
 	// A document with fewer tags is cheap to parse whatever its structure.
 	maxUncheckedTagCount = 400_000
-	detectionBytes       = 4096
+	// Several times what the largest feed needs. Text split by many child elements costs gofeed quadratic time.
+	parseTimeout   = 30 * time.Second
+	detectionBytes = 4096
 )
 
 // Errors that Parse wraps.
@@ -54,7 +58,7 @@ func parseDocument(body []byte) (*gofeed.Feed, error) {
 	parser := gofeed.NewParser()
 	// The scan parses the notes of every item, and the first image that it finds is often a tracking pixel.
 	parser.RSSTranslator = &gofeed.DefaultRSSTranslator{DisableContentImageScan: true}
-	document, err := parser.Parse(bytes.NewReader(body))
+	document, err := parser.Parse(deadlineReader{bytes.NewReader(body), time.Now().Add(parseTimeout)})
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrMalformed, err)
 	}
@@ -62,6 +66,19 @@ func parseDocument(body []byte) (*gofeed.Feed, error) {
 		return nil, fmt.Errorf("%w: maxItemCount=%d", ErrTooLarge, maxItemCount)
 	}
 	return document, nil
+}
+
+// deadlineReader is the only way to stop gofeed, which takes no context.
+type deadlineReader struct {
+	reader   io.Reader
+	deadline time.Time
+}
+
+func (r deadlineReader) Read(buffer []byte) (int, error) {
+	if time.Now().After(r.deadline) {
+		return 0, fmt.Errorf("%w: parseTimeout=%s elapsed", ErrTooLarge, parseTimeout)
+	}
+	return r.reader.Read(buffer)
 }
 
 func checkType(body []byte) error {
