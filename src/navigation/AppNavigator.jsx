@@ -74,7 +74,8 @@ function NavigationEffects({ routeCount }) {
 
   // Beside the receiver, the list pane is never empty.
   useEffect(() => {
-    if (hasReceiverPane && routeCount === 1) navigation.navigate('Radio')
+    // `routeCount` lags the navigator by a render, in which a key can have opened a section.
+    if (hasReceiverPane && navigation.getState().routes.length === 1) navigation.navigate('Radio')
   }, [navigation, hasReceiverPane, routeCount])
 
   useEffect(() => {

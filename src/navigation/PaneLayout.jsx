@@ -12,8 +12,6 @@ import { ReceiverPane } from '../screens/ReceiverScreen'
 import { computeLayout } from '../styles'
 import { OverlayOriginContext } from '../ui'
 
-import { NoticeBar } from './NoticeBar'
-
 const MAX_SHORT_PANE_HEIGHT = 500
 
 /**
@@ -57,7 +55,6 @@ export function PaneLayout({ children }) {
             innerEdge={mode === 'single' ? null : isRow ? 'left' : 'top'}
           >
             {children}
-            <NoticeBar />
           </Pane>
         </View>
       </Portal.Host>

@@ -5,13 +5,19 @@ import { MiniPlayer, SourceKeys, usePane } from '../screens/components'
 import { shadows } from '../styles'
 import { KcFaceplate, useKeyboardHeight } from '../ui'
 
+import { NoticeBar } from './NoticeBar'
+
 const DOCK_PADDING = 10
 
 /** Draws what stands below a screen (see `routes`), or the space that the keyboard covers. */
 export function ScreenChrome({ chrome, children }) {
   return (
     <View className="flex-1 bg-panel">
-      <View className="flex-1">{children}</View>
+      <View className="flex-1">
+        {children}
+        {/* A faceplate has its controls at the bottom, which a notice must not cover. */}
+        <NoticeBar edge={chrome === 'none' ? 'top' : 'bottom'} />
+      </View>
       {chrome === 'none' ? null : <ScreenFooter hasDock={chrome === 'dock'} />}
     </View>
   )

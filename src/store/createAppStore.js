@@ -10,9 +10,9 @@ import { startAppListeners } from './listeners'
 import { createPersistence, storageLoaded } from './persistence'
 import { createRootReducer, persistenceDeclarations } from './rootReducer'
 
-// The development checks walk the whole state on each action. These two parts can hold tens of
+// The development checks walk the whole state on each action. These parts can hold
 // thousands of objects, all of them from JSON.
-const UNCHECKED_PATHS = ['records', api.reducerPath]
+const UNCHECKED_PATHS = ['records', 'podcasts', api.reducerPath]
 const CHECK_WARNING_THRESHOLD_MS = 5000
 
 /**

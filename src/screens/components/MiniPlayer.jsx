@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectDurationSec, selectNowPlaying, selectPositionSec } from '../../store/player'
-import { KcGlass, KcText } from '../../ui'
+import { KcArtwork, KcGlass, KcText } from '../../ui'
 
 import { NowPlayingPlate } from './NowPlayingPlate'
 import { PlayPauseButton } from './PlayPauseButton'
@@ -34,7 +34,11 @@ export function MiniPlayer({ className = '' }) {
       >
         <KcGlass radius={12}>
           <View className="min-h-[46px] flex-row items-center gap-2.5 px-2.5">
-            <NowPlayingPlate size={36} />
+            {isEpisode ? (
+              <KcArtwork id={nowPlaying.showId} uri={nowPlaying.artworkUrl} size={36} />
+            ) : (
+              <NowPlayingPlate size={36} />
+            )}
             <View className="flex-1">
               <KcText
                 variant="label"
