@@ -16,13 +16,14 @@ const OPTIONS = {
 function printAddresses({ stack, metro, isOffline }) {
   const rows = [
     ['Browser preview', stack.previewUrl],
+    ['With car display', `${stack.previewUrl}?car=1`],
     ['API and website', stack.publicUrl],
     ['Metro', metro?.url ?? 'not started offline; run `npm start` for a phone'],
     ...MOCK_SERVERS.map(({ name, label }) => [label, stack.mockServers[name]?.url])
   ]
   console.log(`\nKilocycle is running${isOffline ? ' offline' : ''}. Ctrl-C stops it.\n`)
   for (const [label, address] of rows) {
-    if (address) console.log(`  ${label.padEnd(17)}${address}`)
+    if (address) console.log(`  ${label.padEnd(18)}${address}`)
   }
 }
 

@@ -1,8 +1,10 @@
 import { AppRegistry } from 'react-native'
 
 import App from '../../src/App'
-import { createAppStore, startApp } from '../../src/store'
+import { startAppWithIntegrations } from '../../src/integrations'
+import { createAppStore } from '../../src/store'
 
+import { AppWithCar } from './car/AppWithCar'
 import { createPreviewDevice } from './device'
 import { redirectToMockServer } from './redirectToMockServer'
 import { simulateFontScale } from './simulateFontScale'
@@ -37,9 +39,9 @@ await Promise.all([...document.fonts].map((font) => font.load()))
 
 const device = createPreviewDevice(previewOptions)
 const store = createAppStore({ device, config: settings.config, loadStations })
-store.dispatch(startApp())
+store.dispatch(startAppWithIntegrations())
 
-AppRegistry.registerComponent('Kilocycle', () => App)
+AppRegistry.registerComponent('Kilocycle', () => (previewOptions.car ? AppWithCar : App))
 AppRegistry.runApplication('Kilocycle', {
   rootTag: document.getElementById('root'),
   initialProps: { store, device }
