@@ -153,9 +153,15 @@ describe('the app', () => {
     expect(appInfo.UIBackgroundModes).toEqual(['audio'])
   })
 
-  it('asks for location and Siri only', () => {
+  it('supports multiple scenes, which handling Siri in the app requires', () => {
+    expect(appInfo.UIApplicationSceneManifest.UIApplicationSupportsMultipleScenes).toBe(true)
+  })
+
+  // App Store Connect rejects an upload without the photo text, as react-native-share links Photos.
+  it('has usage texts for location, Siri and the unused photo library only', () => {
     expect(Object.keys(appInfo).filter((key) => key.endsWith('UsageDescription'))).toEqual([
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
       'NSSiriUsageDescription'
     ])
   })
