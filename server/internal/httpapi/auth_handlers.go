@@ -16,7 +16,7 @@ type authHandlers struct {
 }
 
 func (h authHandlers) CreateNonce(ctx context.Context, _ apigen.CreateNonceRequestObject) (apigen.CreateNonceResponseObject, error) {
-	nonce, err := h.service.CreateNonce(ctx, getClientIP(ctx))
+	nonce, err := h.service.CreateNonce(ctx, GetClientIP(ctx))
 	if err != nil {
 		return nil, err
 	}
@@ -49,7 +49,7 @@ func (h authHandlers) SignInWithGoogle(ctx context.Context, request apigen.SignI
 func (h authHandlers) StartEmailSignIn(ctx context.Context, request apigen.StartEmailSignInRequestObject) (apigen.StartEmailSignInResponseObject, error) {
 	receipt, err := h.service.SendEmailLink(ctx, auth.EmailLinkRequest{
 		Email:    request.Body.Email,
-		ClientIP: getClientIP(ctx),
+		ClientIP: GetClientIP(ctx),
 		LinkPath: emailLinkPath,
 	})
 	if err != nil {

@@ -12,7 +12,7 @@ type crashHandlers struct {
 }
 
 func (h crashHandlers) ReportCrash(ctx context.Context, request apigen.ReportCrashRequestObject) (apigen.ReportCrashResponseObject, error) {
-	err := h.service.SaveReport(ctx, getClientIP(ctx), crash.Report{
+	err := h.service.SaveReport(ctx, GetClientIP(ctx), crash.Report{
 		Name:           request.Body.Name,
 		Message:        request.Body.Message,
 		Stack:          getValueOrZero(request.Body.Stack),

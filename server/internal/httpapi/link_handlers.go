@@ -10,6 +10,7 @@ import (
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/identity"
 	"kilocycle.app/server/internal/podcast"
+	"kilocycle.app/server/internal/webpage"
 )
 
 const (
@@ -27,7 +28,7 @@ type linkHandlers struct {
 func (h linkHandlers) registerRoutes(router fiber.Router) {
 	router.Get("/.well-known/apple-app-site-association", h.config.sendAppleAssociation)
 	router.Get("/.well-known/assetlinks.json", h.config.sendAndroidAssociation)
-	router.Get("/static/*", sendStaticFile)
+	router.Get("/static/*", NewFileHandler(webpage.StaticFiles))
 	router.Get("/station/:id", h.sendStationPage)
 	router.Get("/episode/:id", h.sendEpisodePage)
 	router.Get(emailLinkPath, h.sendEmailPage)

@@ -75,8 +75,8 @@ func setRequestContext(c fiber.Ctx) error {
 	return c.Next()
 }
 
-// getClientIP returns the subject of per-IP rate limits: an IPv4 address or an IPv6 /64 network.
-func getClientIP(ctx context.Context) string {
+// GetClientIP returns the subject of per-IP rate limits: an IPv4 address or an IPv6 /64 network.
+func GetClientIP(ctx context.Context) string {
 	clientIP, _ := ctx.Value(clientIPKey{}).(string)
 	return clientIP
 }
@@ -105,7 +105,7 @@ func newIPLimiter(requestsPerMinute int) fiber.Handler {
 		DisableHeaders: true,
 		// A load balancer's probes can share its address with clients, and must not fail for that.
 		Next:         func(c fiber.Ctx) bool { return c.Path() == "/healthz" || c.Path() == "/readyz" },
-		KeyGenerator: func(c fiber.Ctx) string { return getClientIP(c.Context()) },
+		KeyGenerator: func(c fiber.Ctx) string { return GetClientIP(c.Context()) },
 		LimitReached: func(fiber.Ctx) error { return &ratelimit.ExceededError{Rule: rule, RetryAfter: rule.Window} },
 	})
 }

@@ -4,6 +4,7 @@ import (
 	"embed"
 	"html/template"
 	"path"
+	"strings"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -51,12 +52,14 @@ func sendErrorPage(c fiber.Ctx, status int) error {
 	return SendPage(c.Status(status), linkPage, data)
 }
 
-func sendStaticFile(c fiber.Ctx) error {
-	filePath := "static/" + c.Params("*")
-	content, err := webpage.StaticFiles.ReadFile(filePath)
-	if err != nil {
-		return fiber.ErrNotFound
+// NewFileHandler serves a wildcard route from files, where a file's path is its URL path.
+func NewFileHandler(files embed.FS) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		content, err := files.ReadFile(strings.TrimPrefix(c.Path(), "/"))
+		if err != nil {
+			return fiber.ErrNotFound
+		}
+		c.Set(fiber.HeaderCacheControl, "public, max-age=3600")
+		return c.Type(path.Ext(c.Path())).Send(content)
 	}
-	c.Set(fiber.HeaderCacheControl, "public, max-age=3600")
-	return c.Type(path.Ext(filePath)).Send(content)
 }

@@ -52,7 +52,7 @@ func (h podcastHandlers) ListShows(ctx context.Context, request apigen.ListShows
 }
 
 func (h podcastHandlers) AddShow(ctx context.Context, request apigen.AddShowRequestObject) (apigen.AddShowResponseObject, error) {
-	show, err := h.podcasts.AddShow(ctx, request.Body.FeedURL, getClientIP(ctx))
+	show, err := h.podcasts.AddShow(ctx, request.Body.FeedURL, GetClientIP(ctx))
 	if err != nil {
 		return nil, translatePodcastError(err)
 	}
@@ -130,7 +130,7 @@ func (h podcastHandlers) GetDirectoryFacets(ctx context.Context, _ apigen.GetDir
 }
 
 func (h podcastHandlers) SearchExternalDirectory(ctx context.Context, request apigen.SearchExternalDirectoryRequestObject) (apigen.SearchExternalDirectoryResponseObject, error) {
-	shows, err := h.podcasts.SearchExternalDirectory(ctx, request.Params.Query, getClientIP(ctx))
+	shows, err := h.podcasts.SearchExternalDirectory(ctx, request.Params.Query, GetClientIP(ctx))
 	if err != nil {
 		return nil, translatePodcastError(err)
 	}

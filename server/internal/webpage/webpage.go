@@ -9,8 +9,8 @@ import (
 	"io/fs"
 )
 
-// ContentSecurityPolicy allows no script, no inline style and no request to another origin.
-const ContentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; " +
+// ContentSecurityPolicy allows no inline script or style, and no request to another origin.
+const ContentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; img-src 'self'; " +
 	"media-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 
 // StaticFiles holds the files that the layout refers to. A file's URL path is its path here.
