@@ -54,6 +54,15 @@ func (service *Service) ListEditions(ctx context.Context) ([]Edition, error) {
 	return editions, nil
 }
 
+// ListEditionDates returns the date of every stored edition, newest first.
+func (service *Service) ListEditionDates(ctx context.Context) ([]time.Time, error) {
+	var dates []time.Time
+	if err := service.db.WithContext(ctx).Model(&Edition{}).Order("date DESC").Pluck("date", &dates).Error; err != nil {
+		return nil, fmt.Errorf("list edition dates: %w", err)
+	}
+	return dates, nil
+}
+
 // GetStoryAudio returns the MP3 file of a story.
 func (service *Service) GetStoryAudio(ctx context.Context, storyID string) ([]byte, error) {
 	var story Story

@@ -31,13 +31,9 @@ func publishEdition(t *testing.T, service *brief.Service, generatedAt time.Time,
 
 func listDates(t *testing.T, service *brief.Service) []time.Time {
 	t.Helper()
-	editions, err := service.ListEditions(t.Context())
+	dates, err := service.ListEditionDates(t.Context())
 	if err != nil {
 		t.Fatal(err)
-	}
-	var dates []time.Time
-	for _, edition := range editions {
-		dates = append(dates, edition.Date)
 	}
 	return dates
 }

@@ -1,1 +1,3 @@
-export const briefRoutes = []
+import BriefScreen from '../../screens/BriefScreen'
+
+export const briefRoutes = [{ name: 'Brief', component: BriefScreen, chrome: 'dock' }]

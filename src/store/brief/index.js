@@ -1,14 +1,11 @@
-export default function briefReducer(state = {}) {
-  return state
-}
-
-export const briefPersistence = {}
+export * from './briefActions'
+export {
+  briefPersistence,
+  default,
+  selectBriefDate,
+  selectBriefStatus,
+  selectBriefStories,
+  selectSynthesizingStoryId
+} from './briefSlice'
 
 export function startBriefListeners() {}
-
-const NO_STORIES = []
-
-export const selectBriefStories = () => NO_STORIES
-export const loadBrief = () => async () => null
-export const loadStoryAudio = () => async () => null
-export const selectBriefDate = () => null
