@@ -14,6 +14,10 @@ import { dispatchAction, getButton, getDial } from '../support/radio'
 
 const PAUSED_AT_SEC = 12 * 60 + 30
 
+const isFinalUpload = (response) =>
+  response.url().endsWith('/sync') &&
+  response.request().postDataJSON().positions?.[0]?.positionSec === PAUSED_AT_SEC
+
 async function pauseAtTwelveThirty(page) {
   await openShow(page)
   await playEpisode(page)
@@ -56,9 +60,6 @@ test('an episode paused at 12:30 starts there on another device', async ({ openA
     await signIn(device)
     await getButton(device, 'Back').click()
   }
-  const isFinalUpload = (response) =>
-    response.url().endsWith('/sync') &&
-    response.request().postDataJSON().positions?.[0]?.positionSec === PAUSED_AT_SEC
 
   const uploadPromise = deviceA.waitForResponse(isFinalUpload)
   await pauseAtTwelveThirty(deviceA)

@@ -14,7 +14,7 @@ import { PlayerKeys } from './components/PlayerKeys'
 import { PlayerTransport } from './components/PlayerTransport'
 
 const MIN_TWO_COLUMN_WIDTH = 560
-const MIN_REGULAR_HEIGHT = 700
+const MIN_REGULAR_HEIGHT = 760
 const MIN_REGULAR_COLUMN_HEIGHT = 380
 const EDGE_PADDING = 14
 const SIDE_PANEL_WIDTH = 10

@@ -4,9 +4,12 @@ import { refreshFollowedShows } from './followActions'
 import { selectFollows } from './followSelectors'
 
 // An import or a sync adds follows in quick succession; one request loads them all.
-export const NEW_FOLLOWS_DEBOUNCE_MS = 300
+const NEW_FOLLOWS_DEBOUNCE_MS = 300
 
 const isRefreshAllowed = (state) => selectIsOnline(state) && selectIsForeground(state)
+
+const haveFollowsChangedOnline = (action, state, previousState) =>
+  selectIsOnline(state) && selectFollows(state) !== selectFollows(previousState)
 
 export function startFollowsListeners(startListening) {
   startListening({
@@ -18,13 +21,17 @@ export function startFollowsListeners(startListening) {
   })
 
   startListening({
-    predicate: (action, state, previousState) =>
-      selectIsOnline(state) && selectFollows(state) !== selectFollows(previousState),
-    async effect(action, { delay, dispatch, getOriginalState, getState, subscribe, unsubscribe }) {
+    predicate: haveFollowsChangedOnline,
+    async effect(action, listenerApi) {
+      const { condition, dispatch, getOriginalState, getState } = listenerApi
       const previousIds = new Set(selectFollows(getOriginalState()).map(({ showId }) => showId))
-      unsubscribe()
-      await delay(NEW_FOLLOWS_DEBOUNCE_MS)
-      subscribe()
+
+      listenerApi.unsubscribe()
+      let isChanging = true
+      while (isChanging) {
+        isChanging = await condition(haveFollowsChangedOnline, NEW_FOLLOWS_DEBOUNCE_MS)
+      }
+      listenerApi.subscribe()
 
       const newIds = selectFollows(getState())
         .map(({ showId }) => showId)

@@ -11,6 +11,8 @@ import { KcIcon, KcSheet, KcText } from '../../../ui'
 import { usePlaybackNote } from '../../components'
 import { ChapterRows } from '../../components/podcasts'
 
+// A longer show title would push the chapter off the line.
+const MAX_SHOW_TITLE_LENGTH = 16
 const STATUSES_WITH_NOTE = ['loading', 'reconnecting', 'error']
 
 /** The playback status, else the show and the chapter. A tap opens the chapters, else the show. */
@@ -32,7 +34,8 @@ export function DialSubtitle({ episodeId, showId, showTitle, isCompact }) {
       number: chapterIndex + 1,
       title: chapters[chapterIndex].title
     })
-  const text = note?.text ?? [showTitle, chapterText].filter(Boolean).join(' · ')
+  const hasRoomForShow = !chapterText || showTitle.length <= MAX_SHOW_TITLE_LENGTH
+  const text = note?.text ?? [hasRoomForShow && showTitle, chapterText].filter(Boolean).join(' · ')
 
   function handlePress() {
     if (hasChapters) setIsSheetOpen(true)

@@ -27,7 +27,7 @@ import {
 } from '../../components/podcasts'
 
 const MAX_SHELF_SHOW_COUNT = 12
-const SHELF_TILE_SIZE = 96
+const MIN_TALL_PANE_HEIGHT = 700
 
 const refreshAction = refreshFollowedShows()
 
@@ -82,7 +82,8 @@ function LatestEpisodeRow({ episode }) {
 function ShowShelf() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { isShort } = usePane()
+  const { height, isShort } = usePane()
+  const tileSize = height >= MIN_TALL_PANE_HEIGHT ? 96 : 56
   const shows = useFollowedShows()
 
   return (
@@ -103,7 +104,7 @@ function ShowShelf() {
             contentContainerClassName="px-2.5"
           >
             {shows.slice(0, MAX_SHELF_SHOW_COUNT).map((show) => (
-              <ShowTile key={show.id} show={show} size={SHELF_TILE_SIZE} hasCaption={false} />
+              <ShowTile key={show.id} show={show} size={tileSize} hasCaption={false} />
             ))}
           </ScrollView>
           <KcSectionHeader title={t('podcasts.following.latest')} />
