@@ -75,7 +75,8 @@ function NavigationEffects({ routeCount }) {
   // Beside the receiver, the list pane is never empty.
   useEffect(() => {
     // `routeCount` lags the navigator by a render, in which a key can have opened a section.
-    if (hasReceiverPane && navigation.getState().routes.length === 1) navigation.navigate('Radio')
+    if (hasReceiverPane && navigation.getCurrentRoute().name === 'Receiver')
+      navigation.navigate('Radio')
   }, [navigation, hasReceiverPane, routeCount])
 
   useEffect(() => {
