@@ -1,8 +1,6 @@
 import { createAppState } from './appState'
-import { createAudioLevel } from './audioLevel'
 import { createAudioPlayer } from './audioPlayer'
 import { createAudioRoute } from './audioRoute'
-import { createBackgroundTask } from './backgroundTask'
 import { createCarDisplay } from './carDisplay'
 import { createDocuments } from './documents'
 import { createErrorMonitor } from './errorMonitor'
@@ -25,14 +23,9 @@ import { createWidgetHost } from './widgetHost'
 
 /** The phone's capabilities. Each member's contract is the typedef in its file. */
 export function createNativeDevice() {
-  const storage = createStorage()
-
   return {
     appState: createAppState(),
-    audioPlayer: createAudioPlayer({
-      audioLevel: createAudioLevel(),
-      backgroundTask: createBackgroundTask()
-    }),
+    audioPlayer: createAudioPlayer(),
     audioRoute: createAudioRoute(),
     carDisplay: createCarDisplay(),
     documents: createDocuments(),
@@ -43,13 +36,13 @@ export function createNativeDevice() {
     identityProvider: createIdentityProvider(),
     linking: createLinking(),
     locale: createLocale(),
-    locationProvider: createLocationProvider(storage),
+    locationProvider: createLocationProvider(),
     networkMonitor: createNetworkMonitor(),
     plateRenderer: createPlateRenderer(),
     secureStorage: createSecureStorage(),
     sharing: createSharing(),
     speechSynthesizer: createSpeechSynthesizer(),
-    storage,
+    storage: createStorage(),
     streamProbe: createStreamProbe(),
     voiceAssistant: createVoiceAssistant(),
     widgetHost: createWidgetHost()

@@ -1,3 +1,4 @@
+import { KilocycleDevice } from 'kilocycle-device'
 import { PermissionsAndroid, Platform } from 'react-native'
 import Geolocation from 'react-native-geolocation-service'
 
@@ -11,46 +12,31 @@ import Geolocation from 'react-native-geolocation-service'
 
 const FIX_TIMEOUT_MS = 15_000
 const MAX_FIX_AGE_MS = 10 * 60_000
-const LOCATION_OFF_ERROR_CODES = [1, 5] // PERMISSION_DENIED, SETTINGS_NOT_SATISFIED
+const PERMISSION_DENIED = 1
+const POSITION_UNAVAILABLE = 2
 
-// iOS has no query without a prompt in this library, but it prompts only once per installation.
-const IOS_PROMPT_SHOWN_KEY = 'device:locationPromptShown'
-
-/**
- * @param {import('./storage').Storage} storage
- * @returns {LocationProvider}
- */
-export function createLocationProvider(storage) {
-  const permission =
-    Platform.OS === 'ios' ? createIosPermission(storage) : createAndroidPermission()
-
-  return { ...permission, getCoordinates }
-}
-
-function createIosPermission(storage) {
-  const requestAuthorization = () => Geolocation.requestAuthorization('whenInUse')
-
+/** @returns {LocationProvider} */
+export function createLocationProvider() {
   return {
-    async requestPermission() {
-      const result = await requestAuthorization()
-      if (result !== 'disabled') await storage.setItem(IOS_PROMPT_SHOWN_KEY, 'true')
-      return result === 'granted'
-    },
-    async hasPermission() {
-      const wasPromptShown = (await storage.getItem(IOS_PROMPT_SHOWN_KEY)) !== null
-      return wasPromptShown && (await requestAuthorization()) === 'granted'
-    }
+    requestPermission,
+    // On iOS the library has no query without a prompt.
+    hasPermission: () => KilocycleDevice.hasLocationPermission(),
+    getCoordinates
   }
 }
 
-function createAndroidPermission() {
-  const permission = PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION
-
-  return {
-    requestPermission: async () =>
-      (await PermissionsAndroid.request(permission)) === PermissionsAndroid.RESULTS.GRANTED,
-    hasPermission: () => PermissionsAndroid.check(permission)
+async function requestPermission() {
+  if (Platform.OS === 'ios') {
+    return (await Geolocation.requestAuthorization('whenInUse')) === 'granted'
   }
+
+  const { PERMISSIONS, RESULTS } = PermissionsAndroid
+  return (await PermissionsAndroid.request(PERMISSIONS.ACCESS_COARSE_LOCATION)) === RESULTS.GRANTED
+}
+
+// With the location switch off, Android's location manager has no provider.
+function isLocationOff(code) {
+  return code === PERMISSION_DENIED || (Platform.OS === 'android' && code === POSITION_UNAVAILABLE)
 }
 
 function getCoordinates() {
@@ -59,7 +45,7 @@ function getCoordinates() {
       ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
       ({ code, message }) => {
         const error = new Error(`Location request failed with code=${code}: ${message}`)
-        if (LOCATION_OFF_ERROR_CODES.includes(code)) error.code = 'location_off'
+        if (isLocationOff(code)) error.code = 'location_off'
         reject(error)
       },
       {

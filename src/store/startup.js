@@ -26,10 +26,9 @@ async function runStartupSteps(dispatch, { device, lifecycle, persistence }) {
     })
   )
 
-  const [initialUrl] = await Promise.all([
-    device.linking.getInitialUrl().catch(() => null),
-    persistence.load(lifecycle.store).then(() => dispatch(restoreSession()))
-  ])
+  const initialUrlPromise = device.linking.getInitialUrl().catch(() => null)
+  await persistence.load(lifecycle.store)
+  await dispatch(restoreSession())
   const network = await device.networkMonitor.getState().catch(() => UNKNOWN_NETWORK)
 
   dispatch(appStarted({ isForeground: device.appState.isActive(), network }))
@@ -39,7 +38,8 @@ async function runStartupSteps(dispatch, { device, lifecycle, persistence }) {
       dispatch(isActive ? appForegrounded() : appBackgrounded())
     )
   )
-  if (initialUrl) dispatch(linkReceived(initialUrl))
+  // Not awaited: on Android it stays pending during a car or widget launch, which has no activity.
+  initialUrlPromise.then((url) => url && dispatch(linkReceived(url)))
 }
 
 /**

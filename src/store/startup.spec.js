@@ -1,7 +1,8 @@
 import { createTestApp } from '../../test/createTestApp'
+import { createFakeLinking } from '../../test/device/linking'
 
 import { selectRecord } from './records'
-import { selectIsNetworkAllowed } from './runtime'
+import { selectIsNetworkAllowed, selectIsStarted } from './runtime'
 import { toggleAirplaneMode } from './settings'
 import { startApp } from './startup'
 
@@ -29,4 +30,12 @@ it('reads storage once when several entry points start the app', async () => {
   await store.dispatch(startApp())
 
   expect(device.storage.getAllKeys).not.toHaveBeenCalled()
+})
+
+it('starts while the initial URL is pending, as on Android with no activity', async () => {
+  const linking = { ...createFakeLinking(), getInitialUrl: () => new Promise(() => {}) }
+
+  const { store } = await createTestApp({ device: { linking } })
+
+  expect(selectIsStarted(store.getState())).toBe(true)
 })

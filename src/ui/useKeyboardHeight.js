@@ -5,16 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 /** The height that the on-screen keyboard covers, from the window's bottom edge; 0 when closed. */
 export function useKeyboardHeight() {
   const insets = useSafeAreaInsets()
-  const [reportedHeight, setReportedHeight] = useState(0)
+  // A sheet or a screen can mount while the keyboard is open.
+  const [reportedHeight, setReportedHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0
+  )
 
   useEffect(() => {
-    // Only iOS announces the keyboard before it moves.
-    const eventPrefix = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid'
+    const handleShow = (event) => setReportedHeight(event.endCoordinates.height)
+    const handleHide = () => setReportedHeight(0)
+    // Only iOS sends the "will" events, and a component that mounts during the move misses them.
     const subscriptions = [
-      Keyboard.addListener(`${eventPrefix}Show`, (event) =>
-        setReportedHeight(event.endCoordinates.height)
-      ),
-      Keyboard.addListener(`${eventPrefix}Hide`, () => setReportedHeight(0))
+      Keyboard.addListener('keyboardWillShow', handleShow),
+      Keyboard.addListener('keyboardDidShow', handleShow),
+      Keyboard.addListener('keyboardWillHide', handleHide),
+      Keyboard.addListener('keyboardDidHide', handleHide)
     ]
     return () => subscriptions.forEach((subscription) => subscription.remove())
   }, [])
