@@ -10,7 +10,6 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/compress"
-	"github.com/gofiber/fiber/v3/middleware/cors"
 	"github.com/gofiber/fiber/v3/middleware/etag"
 	"github.com/gofiber/fiber/v3/middleware/limiter"
 	"github.com/gofiber/fiber/v3/middleware/recover"
@@ -33,12 +32,6 @@ func useCommonMiddleware(app *fiber.App, config Config, logger *slog.Logger) {
 	}))
 	app.Use(setRequestContext)
 	app.Use(setSecurityHeaders)
-	if len(config.AllowedOrigins) > 0 {
-		app.Use(cors.New(cors.Config{
-			AllowOrigins:  config.AllowedOrigins,
-			ExposeHeaders: []string{fiber.HeaderRetryAfter, fiber.HeaderETag},
-		}))
-	}
 	app.Use(newIPLimiter(config.RequestsPerIPPerMinute))
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	app.Use(etag.New(etag.Config{

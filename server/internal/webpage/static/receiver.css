@@ -25,7 +25,10 @@ body {
   min-height: 100dvh;
   background: radial-gradient(circle at 50% 45%, #2a1d10, #0c0907 70%) fixed var(--panel);
   color: var(--engraved);
-  font: 1.0625rem / 1.45 'Barlow', system-ui, sans-serif;
+  font:
+    1.0625rem / 1.45 'Barlow',
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -86,7 +89,10 @@ body {
 
 .wordmark {
   color: inherit;
-  font: 1.375rem / 1.3 'Michroma', system-ui, sans-serif;
+  font:
+    1.375rem / 1.3 'Michroma',
+    system-ui,
+    sans-serif;
   letter-spacing: 0.1em;
   text-decoration: none;
   text-shadow: 0 1px rgb(255 255 255 / 70%);
