@@ -4,6 +4,7 @@ import { createAudioRoute } from './audioRoute'
 import { createCarDisplay } from './carDisplay'
 import { createDocuments } from './documents'
 import { createErrorMonitor } from './errorMonitor'
+import { createFileSystem } from './fileSystem'
 import { createFoldPosture } from './foldPosture'
 import { createHaptics } from './haptics'
 import { createHardwareKeyboard } from './hardwareKeyboard'
@@ -30,6 +31,7 @@ export function createNativeDevice() {
     carDisplay: createCarDisplay(),
     documents: createDocuments(),
     errorMonitor: createErrorMonitor(),
+    fileSystem: createFileSystem(),
     foldPosture: createFoldPosture(),
     haptics: createHaptics(),
     hardwareKeyboard: createHardwareKeyboard(),

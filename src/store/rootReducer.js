@@ -4,6 +4,7 @@ import account, { accountPersistence } from './account'
 import { api } from './apis'
 import brief, { briefPersistence } from './brief'
 import crashes, { crashesPersistence } from './crashes'
+import downloadRules, { downloadRulesPersistence } from './downloadRules'
 import downloads, { downloadsPersistence } from './downloads'
 import history, { historyPersistence } from './history'
 import opml from './opml'
@@ -21,6 +22,7 @@ const reducers = {
   account,
   brief,
   crashes,
+  downloadRules,
   downloads,
   history,
   opml,
@@ -40,6 +42,7 @@ export const persistenceDeclarations = {
   account: accountPersistence,
   brief: briefPersistence,
   crashes: crashesPersistence,
+  downloadRules: downloadRulesPersistence,
   downloads: downloadsPersistence,
   history: historyPersistence,
   player: playerPersistence,

@@ -4,6 +4,7 @@ import { createFakeAudioRoute } from './audioRoute'
 import { createFakeCarDisplay } from './carDisplay'
 import { createFakeDocuments } from './documents'
 import { createFakeErrorMonitor } from './errorMonitor'
+import { createFakeFileSystem } from './fileSystem'
 import { createFakeFoldPosture } from './foldPosture'
 import { createFakeHaptics } from './haptics'
 import { createFakeHardwareKeyboard } from './hardwareKeyboard'
@@ -28,6 +29,7 @@ export function createFakeDevice(overrides) {
     carDisplay: createFakeCarDisplay(),
     documents: createFakeDocuments(),
     errorMonitor: createFakeErrorMonitor(),
+    fileSystem: createFakeFileSystem(),
     foldPosture: createFakeFoldPosture(),
     haptics: createFakeHaptics(),
     hardwareKeyboard: createFakeHardwareKeyboard(),

@@ -4,6 +4,7 @@ import { createPreviewAudioRoute } from './audioRoute'
 import { createPreviewCarDisplay } from './carDisplay'
 import { createPreviewDocuments } from './documents'
 import { createPreviewErrorMonitor } from './errorMonitor'
+import { createPreviewFileSystem } from './fileSystem'
 import { createPreviewFoldPosture } from './foldPosture'
 import { createPreviewHardwareKeyboard } from './hardwareKeyboard'
 import { createPreviewIdentityProvider } from './identityProvider'
@@ -27,6 +28,7 @@ export function createPreviewDevice(previewOptions) {
     carDisplay: createPreviewCarDisplay(previewOptions),
     documents: createPreviewDocuments(),
     errorMonitor: createPreviewErrorMonitor(),
+    fileSystem: createPreviewFileSystem(),
     foldPosture: createPreviewFoldPosture(previewOptions),
     haptics: { playTick() {} },
     hardwareKeyboard: createPreviewHardwareKeyboard(),

@@ -1,1 +1,3 @@
-export const downloadRoutes = []
+import DownloadsScreen from '../../screens/DownloadsScreen'
+
+export const downloadRoutes = [{ name: 'Downloads', component: DownloadsScreen, chrome: 'dock' }]

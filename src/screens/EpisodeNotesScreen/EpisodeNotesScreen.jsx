@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import {
-  getEpisodeDetailsKey,
-  refreshEpisodeDetails,
-  selectEpisodeDetails
-} from '../../store/podcasts'
+import { selectStoredEpisodeDetails } from '../../store/downloads'
+import { getEpisodeDetailsKey, refreshEpisodeDetails } from '../../store/podcasts'
 import { KcEmptyState, KcSectionHeader, KcSkeletonRows, KcText } from '../../ui'
 import { ListScreen } from '../components'
 import {
@@ -22,7 +19,7 @@ import {
 import { EpisodeHeader } from './components/EpisodeHeader'
 import { ShowNotes } from './components/ShowNotes'
 
-/** Params: `{ episodeId }`. */
+/** Params: `{ episodeId, shouldDownload? }`. */
 export default function EpisodeNotesScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { episodeId } = route.params
@@ -38,7 +35,7 @@ function EpisodePage({ episodeId, onClose }) {
   const { t } = useTranslation()
   const { episode, show } = useEpisode(episodeId)
   const { playFrom } = useEpisodePlayback(episodeId)
-  const details = useSelector((state) => selectEpisodeDetails(state, episodeId))
+  const details = useSelector((state) => selectStoredEpisodeDetails(state, episodeId))
   const refreshAction = useMemo(() => refreshEpisodeDetails(episodeId), [episodeId])
   const { errorCode, refresh } = useCachedResource({
     key: getEpisodeDetailsKey(episodeId),

@@ -5,7 +5,8 @@ import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
 import { KcMetalButton, KcSearchField } from '../../ui'
-import { AirplaneNotice, ListScreen, usePane } from '../components'
+import { ListScreen, usePane } from '../components'
+import { DownloadedEpisodeList } from '../components/podcasts'
 
 import { PodcastTabs } from './components/PodcastTabs'
 import { ShowSearchResults } from './components/ShowSearchResults'
@@ -22,7 +23,7 @@ export default function PodcastsScreen({ navigation }) {
   if (isAirplaneModeOn) {
     return (
       <ListScreen title={t('podcasts.title')}>
-        <AirplaneNotice />
+        <DownloadedEpisodeList />
       </ListScreen>
     )
   }

@@ -3,8 +3,13 @@ import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
 import { KcEmptyState } from '../../ui'
-import { AirplaneNotice, ListScreen, OfflineBanner } from '../components'
-import { DirectoryGrid, ShowGrid, useFollowedShows } from '../components/podcasts'
+import { ListScreen, OfflineBanner } from '../components'
+import {
+  DirectoryGrid,
+  DownloadedEpisodeList,
+  ShowGrid,
+  useFollowedShows
+} from '../components/podcasts'
 
 /** Params: one of `{ category }`, `{ region }` and `{ isFollowing: true }`. */
 export default function ShowListScreen({ navigation, route }) {
@@ -20,7 +25,7 @@ export default function ShowListScreen({ navigation, route }) {
 
   return (
     <ListScreen title={category ?? region ?? t('podcasts.tabs.following')}>
-      {isAirplaneModeOn ? <AirplaneNotice /> : grid}
+      {isAirplaneModeOn ? <DownloadedEpisodeList /> : grid}
     </ListScreen>
   )
 }

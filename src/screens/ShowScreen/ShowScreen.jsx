@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
-import { AirplaneNotice, ListScreen } from '../components'
+import { ListScreen } from '../components'
+import { DownloadedEpisodeList } from '../components/podcasts'
 
 import { ShowPage } from './components/ShowPage'
 
-/** Params: `{ showId }`. */
+/** Params: `{ showId, isDownloadSheetOpen? }`. */
 export default function ShowScreen({ route }) {
   const { t } = useTranslation()
   const { showId } = route.params
@@ -14,7 +15,11 @@ export default function ShowScreen({ route }) {
 
   return (
     <ListScreen title={t('podcasts.title')}>
-      {isAirplaneModeOn ? <AirplaneNotice /> : <ShowPage key={showId} showId={showId} />}
+      {isAirplaneModeOn ? (
+        <DownloadedEpisodeList showId={showId} />
+      ) : (
+        <ShowPage key={showId} showId={showId} />
+      )}
     </ListScreen>
   )
 }

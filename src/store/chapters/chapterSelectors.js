@@ -1,12 +1,12 @@
 import { findChapterIndex } from '../../tools/chapters'
+import { selectStoredEpisodeDetails } from '../downloads'
 import { selectCurrentEpisodeId, selectPositionSec } from '../player'
-import { selectEpisodeDetails } from '../podcasts'
 
 const NO_CHAPTERS = []
 
 /** `{ startSec, title }` entries in order. Empty until the episode's details have loaded. */
 export const selectChapters = (state, episodeId) =>
-  selectEpisodeDetails(state, episodeId)?.chapters ?? NO_CHAPTERS
+  selectStoredEpisodeDetails(state, episodeId)?.chapters ?? NO_CHAPTERS
 
 export const selectCurrentChapters = (state) => selectChapters(state, selectCurrentEpisodeId(state))
 

@@ -1,1 +1,4 @@
-export function startDownloadRulesListeners() {}
+export { startDownloadRulesListeners } from './downloadRulesListeners'
+export { default, downloadRulesPersistence } from './downloadRulesSlice'
+export * from './ruleActions'
+export * from './ruleSelectors'

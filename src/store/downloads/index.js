@@ -1,13 +1,13 @@
-export default function downloadsReducer(state = {}) {
-  return state
-}
-
-export const downloadsPersistence = {}
-
-export function startDownloadsListeners() {}
-
-export const selectDownload = () => undefined
-export const selectDownloadedEpisode = () => undefined
-export const getDownloadedFiles = () => async () => null
-const NO_DOWNLOADS = []
-export const selectDownloadedEpisodes = () => NO_DOWNLOADS
+export * from './downloadActions'
+export * from './downloadSelectors'
+export { startDownloadsListeners } from './downloadsListeners'
+export {
+  default,
+  downloadCompleted,
+  downloadsPersistence,
+  downloadsQueued,
+  downloadsRemoved,
+  downloadsRetried,
+  wifiOnlyChanged
+} from './downloadsSlice'
+export { RESERVED_BYTES } from './transfer/downloadAudio'

@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native'
 
 import { colors, gradients } from '../../../styles'
 import { formatPublicationDate } from '../../../tools/formatEpisode'
-import { KcButton, KcGradient, KcIcon, KcText } from '../../../ui'
+import { KcButton, KcGradient, KcIcon, KcIconButton, KcText } from '../../../ui'
+import { EpisodeDownloadButton } from '../../components/downloads'
 import {
   EpisodeActionSheet,
   EpisodeArtwork,
@@ -38,18 +39,22 @@ export function EpisodeHeader({ episode, show }) {
         <KcText role="heading" variant="title" className="text-left">
           {episode.title}
         </KcText>
-        <View className="max-w-[480px] flex-row flex-wrap gap-2.5">
+        <View className="max-w-[480px] flex-row flex-wrap items-center gap-2.5">
           <KcButton
             icon={isPlaying ? 'pause' : 'play'}
             title={t(`podcasts.episode.${isPlaying ? 'pause' : playKey}`)}
-            className="grow basis-[130px]"
+            className="grow"
             onPress={togglePlayback}
           />
-          <KcButton
-            variant="secondary"
-            icon="dots-horizontal"
-            title={t('podcasts.episode.options')}
-            className="grow basis-[130px]"
+          <EpisodeDownloadButton
+            episode={episode}
+            show={show}
+            className="grow"
+            onManage={() => setIsMenuOpen(true)}
+          />
+          <KcIconButton
+            icon="dots-vertical"
+            label={t('podcasts.episode.options')}
             onPress={() => setIsMenuOpen(true)}
           />
         </View>

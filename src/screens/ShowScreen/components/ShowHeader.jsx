@@ -6,6 +6,7 @@ import { selectIsFollowing, toggleFollow } from '../../../store/follows'
 import { gradients } from '../../../styles'
 import { KcArtwork, KcButton, KcGradient, KcText } from '../../../ui'
 import { usePane } from '../../components'
+import { ShowDownloadButton } from '../../components/downloads'
 
 import { ShowDescription } from './ShowDescription'
 
@@ -39,6 +40,7 @@ export function ShowHeader({ show }) {
       <ShowDescription show={show} />
       <View className={`flex-row flex-wrap gap-2.5 ${isWide ? 'max-w-[400px]' : ''}`}>
         <FollowButton showId={show.id} />
+        <ShowDownloadButton show={show} className="grow basis-[130px]" />
       </View>
     </>
   )

@@ -9,6 +9,7 @@ import { selectIsOnline } from '../../../store/runtime'
 import { selectIsAirplaneModeOn } from '../../../store/settings'
 import { describeProgress } from '../../../tools/formatEpisode'
 import { KcArtwork, KcIconButton, KcListRow } from '../../../ui'
+import { useEpisodeArtworkUri } from '../../components/downloads'
 import { EpisodeActionSheet, useEpisode, useEpisodePlayback } from '../../components/podcasts'
 
 /** A tap plays the episode. Every row has two lines, because the list needs one row height. */
@@ -18,6 +19,7 @@ export function UpNextRow({ episodeId, handle }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const { episode, show } = useEpisode(episodeId)
   const { isCurrent, togglePlayback } = useEpisodePlayback(episodeId)
+  const artworkUri = useEpisodeArtworkUri({ episode, show })
   const position = useSelector((state) => selectEpisodePosition(state, episodeId))
   const isBlocked = useSelector(
     (state) => selectIsAirplaneModeOn(state) && !selectDownloadedEpisode(state, episodeId)
@@ -41,9 +43,7 @@ export function UpNextRow({ episodeId, handle }) {
         subtitle={[status, show?.title].filter(Boolean).join(' · ') || ' '}
         isActive={isCurrent}
         isDimmed={isBlocked}
-        leading={
-          <KcArtwork id={show?.id ?? episodeId} uri={episode?.artworkUrl || show?.artworkUrl} />
-        }
+        leading={<KcArtwork id={show?.id ?? episodeId} uri={artworkUri} />}
         trailing={
           <>
             <KcIconButton

@@ -16,6 +16,7 @@ import {
   selectUpNextEpisodeIds
 } from '../../../store/upNext'
 import { KcActionSheet } from '../../../ui'
+import { useDownloadActions } from '../downloads'
 import { useShareActions } from '../ShareSheet'
 
 import { useEpisode, useEpisodePlayback } from './useEpisode'
@@ -26,6 +27,7 @@ export function EpisodeActionSheet({ episodeId, onDismiss }) {
   const isOnShowPage = useRoute().name === 'Show'
   const { episode, show } = useEpisode(episodeId)
   const title = episode?.title ?? t('podcasts.episode.unknown')
+  const downloadActions = useDownloadActions({ episode, show })
   const queueActions = useQueueActions(episodeId)
   const playedActions = usePlayedActions(episodeId)
   const shareActions = useShareActions({ item: { type: 'episode', id: episodeId }, title })
@@ -42,6 +44,7 @@ export function EpisodeActionSheet({ episodeId, onDismiss }) {
       title={title}
       subtitle={show?.title}
       actions={[
+        ...downloadActions,
         ...queueActions,
         ...playedActions,
         show && !isOnShowPage && showAction,

@@ -7,7 +7,8 @@ import { useSelector } from 'react-redux'
 import { selectUpNextEpisodeIds } from '../../../store/upNext'
 import { colors } from '../../../styles'
 import { formatPublicationDate } from '../../../tools/formatEpisode'
-import { KcArtwork, KcIcon, KcIconButton, KcListRow, KcPlayButton } from '../../../ui'
+import { KcArtwork, KcIcon, KcIconButton, KcListRow, KcPlayButton, KcText } from '../../../ui'
+import { DownloadStatus, useDownloadStatus, useEpisodeArtworkUri } from '../downloads'
 
 import { EpisodeActionSheet } from './EpisodeActionSheet'
 import { EpisodeProgress, useEpisodeProgress } from './EpisodeProgress'
@@ -15,20 +16,31 @@ import { useEpisodePlayback } from './useEpisode'
 
 const ARTWORK_SIZE = 56
 
-/** Opens the episode's page. With `show`, as in a list of several shows, it has artwork too. */
-export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
+/**
+ * Opens the episode's page. With `show`, as in a list of several shows, it has artwork too.
+ * `sizeText` replaces the download icon, in a list where every episode is downloaded.
+ */
+export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const { isCurrent, isPlaying, togglePlayback } = useEpisodePlayback(episode.id)
   const progress = useEpisodeProgress(episode)
   const isQueued = useSelector((state) => selectUpNextEpisodeIds(state).includes(episode.id))
+  const downloadStatus = useDownloadStatus(episode.id)
 
   const { title } = episode
   const overline = [formatPublicationDate(episode.publishedAt), show?.title]
     .filter(Boolean)
     .join(' · ')
   const idleIcon = progress.isPlayed ? 'check' : 'play'
+  const labelParts = [
+    title,
+    overline,
+    progress.text,
+    sizeText ?? (downloadStatus && t(`downloads.status.${downloadStatus}`)),
+    isQueued && t('podcasts.upNext.queued-a11y')
+  ]
 
   return (
     <>
@@ -36,9 +48,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
         overline={overline}
         title={title}
         titleLineCount={3}
-        aria-label={[title, overline, progress.text, isQueued && t('podcasts.upNext.queued-a11y')]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         isActive={isCurrent}
         isDimmed={progress.isPlayed}
         leading={show ? <EpisodeArtwork episode={episode} show={show} size={ARTWORK_SIZE} /> : null}
@@ -62,6 +72,13 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
         onLongPress={() => setIsMenuOpen(true)}
       >
         <EpisodeProgress progress={progress}>
+          {sizeText ? (
+            <KcText variant="caption" tone="dial">
+              {sizeText}
+            </KcText>
+          ) : (
+            <DownloadStatus episodeId={episode.id} />
+          )}
           {isQueued ? <KcIcon name="playlist-play" size={18} color={colors.amber} /> : null}
         </EpisodeProgress>
       </KcListRow>
@@ -73,12 +90,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show }) {
 })
 
 export function EpisodeArtwork({ episode, show, size }) {
-  return (
-    <KcArtwork
-      id={episode.showId}
-      title={show?.title}
-      uri={episode.artworkUrl || show?.artworkUrl}
-      size={size}
-    />
-  )
+  const uri = useEpisodeArtworkUri({ episode, show })
+
+  return <KcArtwork id={episode.showId} title={show?.title} uri={uri} size={size} />
 }

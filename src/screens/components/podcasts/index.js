@@ -1,6 +1,7 @@
 export * from './CachedContent'
 export * from './ChapterRows'
 export * from './DirectoryGrid'
+export * from './DownloadedEpisodeList'
 export * from './EpisodeActionSheet'
 export * from './EpisodeProgress'
 export * from './EpisodeRow'
