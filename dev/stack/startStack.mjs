@@ -1,4 +1,4 @@
-import getPort from 'get-port'
+import getPort, { portNumbers } from 'get-port'
 
 import packageManifest from '../../package.json' with { type: 'json' }
 import { MOCK_SERVERS } from '../mocks/index.mjs'
@@ -13,6 +13,12 @@ const DEVELOPMENT_ENVIRONMENT = {
   SESSION_SIGNING_KEY: 'development-only-session-signing-key',
   LOG_LEVEL: 'warn'
 }
+
+// The kernel can give a port of its ephemeral range to another socket before our server binds it,
+// so each process takes free ports from a block of its own below that range.
+const PORT_BLOCK_SIZE = 200
+const FIRST_PORT = 11_000 + (process.pid % 100) * PORT_BLOCK_SIZE
+const listCandidatePorts = () => [...portNumbers(FIRST_PORT, FIRST_PORT + PORT_BLOCK_SIZE - 1)]
 
 function createPreviewSettings({ publicUrl, mockServers, isOffline }) {
   return {
@@ -35,7 +41,7 @@ function createPreviewSettings({ publicUrl, mockServers, isOffline }) {
 
 /**
  * Starts the mock servers, the API server on a migrated database, and the browser preview.
- * `buildApiServer` must have run. With `isTest`, every port is ephemeral and the preview is the
+ * `buildApiServer` must have run. With `isTest`, every port is an arbitrary free one and the preview is the
  * prebuilt one. `serverEnvironment` overrides the settings that the mock servers supply.
  */
 export async function startStack({
@@ -48,7 +54,8 @@ export async function startStack({
   handleServerLog,
   handleServerExit
 }) {
-  const selectPort = (preferredPort) => getPort({ host, port: isTest ? undefined : preferredPort })
+  const selectPort = (preferredPort) =>
+    getPort({ host, port: isTest ? listCandidatePorts() : preferredPort })
   const publicPort = await selectPort(PREFERRED_PUBLIC_PORT)
   const publicUrl = `http://${host}:${publicPort}`
   const previewUrl = publicUrl + PREVIEW_BASE_PATH
@@ -69,7 +76,7 @@ export async function startStack({
     await createDatabaseIfMissing(databaseName)
     const databaseUrl = getDatabaseUrl(databaseName)
     const apiServer = createApiServer({
-      port: await getPort({ host: '127.0.0.1' }),
+      port: await getPort({ host: '127.0.0.1', port: listCandidatePorts() }),
       environment: Object.assign(
         { ...DEVELOPMENT_ENVIRONMENT },
         ...Object.values(mockServers).map((mockServer) => mockServer.serverEnvironment),
