@@ -17,6 +17,7 @@ import (
 	"kilocycle.app/server/internal/podcast"
 	"kilocycle.app/server/internal/ratelimit"
 	"kilocycle.app/server/internal/usersync"
+	"kilocycle.app/server/internal/website"
 )
 
 // buildServices constructs every feature and returns its routes and its background jobs.
@@ -66,6 +67,16 @@ func buildServices(ctx context.Context, settings config.Config, db *gorm.DB, log
 		Briefs:    briefService,
 		PublicURL: settings.PublicURL,
 		Crashes:   crashService,
+	})
+	if err != nil {
+		return nil, nil, err
+	}
+	err = website.RegisterRoutes(app, settings.Website, settings.PublicURL, website.Services{
+		Logger:   logger,
+		Auth:     authService,
+		Sync:     syncService,
+		Podcasts: podcastService,
+		Briefs:   briefService,
 	})
 	return app, registry, err
 }

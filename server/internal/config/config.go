@@ -17,6 +17,7 @@ import (
 	"kilocycle.app/server/internal/httpclient"
 	"kilocycle.app/server/internal/newsroom"
 	"kilocycle.app/server/internal/podcast"
+	"kilocycle.app/server/internal/website"
 )
 
 // Config holds the settings of the serve command.
@@ -31,6 +32,7 @@ type Config struct {
 	Newsroom newsroom.Config
 	HTTP     httpapi.Config
 	Auth     auth.Config
+	Website  website.Config
 }
 
 // Validate reports every invalid setting.
@@ -42,6 +44,7 @@ func (config Config) Validate() error {
 		config.Newsroom.Validate(),
 		config.HTTP.Validate(),
 		config.Auth.Validate(),
+		config.Website.Validate(),
 	)
 }
 
