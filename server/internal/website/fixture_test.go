@@ -32,7 +32,7 @@ var testPublicURL = url.URL{Scheme: "https", Host: "radio.example"}
 
 // fixture is the website on its own database. Requests reach it in memory, never over a socket.
 type fixture struct {
-	t          *testing.T
+	t          testing.TB
 	db         *gorm.DB
 	app        *fiber.App
 	services   Services
@@ -41,12 +41,12 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
+	t.Parallel()
 	return newConfiguredFixture(t, Config{}, podcast.Config{})
 }
 
-func newConfiguredFixture(t *testing.T, config Config, podcastConfig podcast.Config) *fixture {
+func newConfiguredFixture(t testing.TB, config Config, podcastConfig podcast.Config) *fixture {
 	t.Helper()
-	t.Parallel()
 	f := &fixture{t: t, db: databasetest.Open(t), mailServer: mailertest.Start(t)}
 	logger := slog.New(slog.DiscardHandler)
 	authConfig := auth.Config{SigningKey: strings.Repeat("k", 32), MailsPerIPPerHour: 60, Mail: f.mailServer.Config}
@@ -155,7 +155,7 @@ func (b *browser) expectSignedOut() {
 
 // reply is the response that ends a chain of redirects.
 type reply struct {
-	t        *testing.T
+	t        testing.TB
 	response *http.Response
 	body     string
 }
@@ -199,7 +199,7 @@ func (r reply) expectNoText(texts ...string) reply {
 	return r
 }
 
-func requireNoError(t *testing.T, err error) {
+func requireNoError(t testing.TB, err error) {
 	t.Helper()
 	if err != nil {
 		t.Fatal(err)

@@ -23,6 +23,8 @@ type signInForm struct {
 type linkRequest struct {
 	ID    string
 	Email string
+	// IsRepeated is true when the browser's previous request was for the same address.
+	IsRepeated bool
 }
 
 type linkConfirmation struct {
@@ -39,7 +41,7 @@ func (h handlers) sendSignInForm(c fiber.Ctx) error {
 }
 
 func (h handlers) requestSignInLink(c fiber.Ctx) error {
-	email := c.FormValue("email")
+	email := strings.TrimSpace(c.FormValue("email"))
 	receipt, err := h.services.Auth.SendEmailLink(c.Context(), auth.EmailLinkRequest{
 		Email:    email,
 		ClientIP: httpapi.GetClientIP(c.Context()),
@@ -139,7 +141,10 @@ func (h handlers) sendLinkFailure(c fiber.Ctx, err error) error {
 }
 
 func (h handlers) saveLinkRequest(c fiber.Ctx, email string, receipt auth.EmailLinkReceipt) {
-	values := url.Values{"id": {receipt.RequestID}, "email": {strings.TrimSpace(email)}}
+	values := url.Values{"id": {receipt.RequestID}, "email": {email}}
+	if h.getLinkRequest(c).Email == email {
+		values.Set("repeated", "true")
+	}
 	h.requestCookie.setValue(c, values.Encode(), receipt.ExpiresAt)
 }
 
@@ -149,5 +154,5 @@ func (h handlers) getLinkRequest(c fiber.Ctx) linkRequest {
 	if err != nil {
 		return linkRequest{}
 	}
-	return linkRequest{ID: values.Get("id"), Email: values.Get("email")}
+	return linkRequest{ID: values.Get("id"), Email: values.Get("email"), IsRepeated: values.Has("repeated")}
 }

@@ -15,6 +15,13 @@ func TestLinkSentPageNamesTheAddress(t *testing.T) {
 	b.submitForm(signInPath, url.Values{"email": {" Zoe&Co@example.com "}}).expectText("Link sent to", ">Zoe&amp;Co@example.com<")
 }
 
+func TestLinkSentPageConfirmsASecondMail(t *testing.T) {
+	b := newFixture(t).newBrowser()
+	b.requestLink(testEmail)
+
+	b.submitForm(signInPath, url.Values{"email": {testEmail}}).expectText("New link sent to")
+}
+
 func TestLinkSentPageNeedsARequest(t *testing.T) {
 	newFixture(t).newBrowser().openPage(linkSentPath).expectPath(signInPath)
 }

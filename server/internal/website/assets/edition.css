@@ -66,6 +66,10 @@
   font-size: 1rem;
 }
 
+.notice a {
+  display: inline-block;
+}
+
 .story {
   padding: 1.75rem var(--panel-inset) 1.25rem;
   border-bottom: 1px solid var(--panel-divider);

@@ -176,7 +176,7 @@ main {
   align-items: center;
   justify-content: space-between;
   column-gap: 2rem;
-  padding-block: 1rem 0.5rem;
+  padding-block: 0.5rem;
   font-size: 0.9375rem;
   text-shadow: var(--engraved-shadow);
 }
@@ -224,7 +224,6 @@ main {
   .receiver {
     position: sticky;
     top: 1rem;
-    align-self: start;
     max-height: calc(100dvh - 2rem);
   }
 
@@ -232,41 +231,21 @@ main {
     display: block;
   }
 
-  .site-footer {
-    padding-top: 0.5rem;
+  /* A loudspeaker grille fills the column where there is no table of contents. */
+  .receiver:not(:has(.contents))::after {
+    --hole: radial-gradient(circle, #3d362b 1.5px, transparent 2px);
+    --hole-edge: radial-gradient(circle, rgb(255 255 255 / 70%) 1.5px, transparent 2px);
+    content: '';
+    flex: 1;
+    margin-top: 0.5rem;
+    background:
+      var(--hole) 0 0 / 9px 9px round,
+      var(--hole-edge) 0 1px / 9px 9px round;
   }
 }
 
 @media (prefers-reduced-motion: no-preference) {
   html {
     scroll-behavior: smooth;
-  }
-}
-
-@media print {
-  :root {
-    color-scheme: light;
-  }
-
-  body,
-  body * {
-    background: none !important;
-    box-shadow: none !important;
-    color: #000 !important;
-    text-shadow: none !important;
-  }
-
-  main,
-  .faceplate {
-    display: block;
-  }
-
-  nav,
-  button,
-  .scale,
-  .site-footer,
-  .faceplate::before,
-  .faceplate::after {
-    display: none !important;
   }
 }

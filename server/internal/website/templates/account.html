@@ -45,7 +45,7 @@
       <span class="badge">{{template "icon" "microphone"}}</span>
       <h2>No shows yet</h2>
       <p>Follow a show in the app to see its latest episode here.</p>
-      <p class="fine-print">Expected to see shows? Check that the app is signed in by email, with this address.</p>
+      <p class="fine-print">Expected to see shows? Check that the app is signed in with this address. A Google sign-in joins this account only for Gmail and Google Workspace.</p>
     </div>
     {{- end}}
     {{- end}}

@@ -20,6 +20,7 @@
       </div>
       <button class="button is-destructive" type="submit">Delete my account</button>
       <a class="text-action" href="/my-account">Keep my account</a>
+      <p class="fine-print">If you use Google in the app with an address that isn’t Gmail or Google Workspace, that is a separate account. Delete it in the app.</p>
     </form>
   </div>
 {{end}}{{end}}

@@ -11,7 +11,7 @@
   <div class="panel">
     <form class="prompt" method="post" action="/sign-in">
       <span class="badge">{{template "icon" "mail"}}</span>
-      <h2>Link sent to <bdi class="address">{{.Email}}</bdi></h2>
+      <h2>{{if .IsRepeated}}New link{{else}}Link{{end}} sent to <bdi class="address">{{.Email}}</bdi></h2>
       <p>Open it in this browser. It works once, for 15 minutes. If it doesn’t arrive, look in your spam folder.</p>
       <input type="hidden" name="email" value="{{.Email}}">
       <button class="button is-secondary" type="submit">Send a new link</button>

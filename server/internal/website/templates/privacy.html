@@ -29,7 +29,7 @@
     <section class="section" id="device">
       <h2>What stays on your device</h2>
       <p>The app reads your approximate location only for Near me, and works out distances on the device. It never sends your location to anyone.</p>
-      <p>It also doesn’t send us your station searches, your listening history, the songs you’ve heard or your Up Next list. A backup that you make of your iPhone or iPad can include the app’s lists.</p>
+      <p>It also doesn’t send us your station searches, which stations you play, or your History and Up Next lists. A backup that you make of your iPhone or iPad can include the app’s lists.</p>
       <p>While the Airplane switch is on, the app makes no network requests at all.</p>
     </section>
 
@@ -37,7 +37,7 @@
       <h2>What we receive</h2>
       <dl>
         <dt>When you use podcasts or the brief</dt>
-        <dd>Your podcast searches, the shows and episodes that the app looks up, including those you follow, any feed addresses you add, and requests for the brief. These requests don’t name your account.</dd>
+        <dd>Your podcast searches, the shows and episodes that the app looks up, including those you follow or play, any feed addresses you add, and requests for the brief. These requests don’t name your account.</dd>
         <dt>When you sign in</dt>
         <dd>Your email address. With Apple or Google, also the identifier that they give you for Kilocycle. Google’s sign-in token can include your name and picture, which we don’t keep.</dd>
         <dt>While you’re signed in</dt>
@@ -45,7 +45,7 @@
         <dt>When the app hits an error</dt>
         <dd>A description of the error, its time, and the versions of the app and the operating system. It has no account or device identifier, and links, email addresses and coordinates are removed first.</dd>
         <dt>With every request</dt>
-        <dd>Your IP address, as any server does. We use it to limit abuse. Kilocycle’s request log records the kind of request, but not who made it or what was looked up.</dd>
+        <dd>Your IP address, as any server does. We use it to limit abuse. Kilocycle’s request log records the kind of request, but not who made it or what was looked up. When something fails, the error log can name an account by its random number.</dd>
       </dl>
     </section>
 
@@ -71,7 +71,7 @@
         <dt>Broadcasters and podcast publishers</dt>
         <dd>The app loads audio, logos and artwork straight from them, so they see your IP address and what you play. They may carry their own ads, and their own policies apply.</dd>
         <dt>Apple and Google</dt>
-        <dd>They know that you signed in to Kilocycle if you use their button. Voice commands go through your device’s assistant, under its own policy. The app gives the assistant, your car and the lock screen the names of the stations and shows that they need.</dd>
+        <dd>They know that you signed in to Kilocycle if you use their button. Voice commands go through your device’s assistant, under its own policy. The app gives the assistant, your car and the lock screen the names of the stations and shows that they need. A story without audio is read by your device’s speech engine.</dd>
         <dt>Our email provider</dt>
         <dd>It delivers your sign-in link, so it handles your address.</dd>
         {{- if .Content.HasExternalSearch}}
@@ -89,7 +89,7 @@
 
     <section class="section" id="deletion">
       <h2>Deleting your account</h2>
-      <p>In the Kilocycle app, open Account and choose Delete account. Without the app, <a href="/my-account">sign in here</a> and do the same.</p>
+      <p>In the Kilocycle app, open Account and choose Delete account. Without the app, <a href="/my-account">sign in here</a> and do the same. One kind of account can be deleted only in the app: one made with Google for an address that isn’t Gmail or Google Workspace.</p>
       <p>Your email address, your sign-ins and everything you synced are erased at once. If you used Sign in with Apple, we ask Apple to disconnect it. Each device clears its copy and its downloads the next time the app connects.</p>
     </section>
 

@@ -2,6 +2,7 @@
   <link rel="stylesheet" href="/assets/layout.css">
   <link rel="stylesheet" href="/assets/panel.css">
   <link rel="stylesheet" href="/assets/lists.css">
+  <link rel="stylesheet" href="/assets/print.css" media="print">
   {{- block "metadata" .}}
   <meta name="robots" content="noindex">
   {{- end}}
@@ -21,7 +22,7 @@
 
 {{define "footer"}}
   <footer class="site-footer">
-    <p>World radio, podcasts and a daily brief. No ads, no tracking.</p>
+    <p>No ads, no tracking.</p>
     <nav aria-label="More">
       {{with .Config.Links.AppStoreURL}}<a href="{{.}}">App Store</a>{{end}}
       {{with .Config.Links.PlayStoreURL}}<a href="{{.}}">Google Play</a>{{end}}
