@@ -23,6 +23,7 @@ CREATE INDEX shows_rank_index ON shows (directory_rank) WHERE is_listed;
 CREATE INDEX shows_category_index ON shows (category, directory_rank) WHERE is_listed;
 CREATE INDEX shows_region_index ON shows (region, directory_rank) WHERE is_listed;
 CREATE INDEX shows_search_index ON shows USING gin (search_words) WITH (fastupdate = off) WHERE is_listed;
+CREATE INDEX shows_directory_file_index ON shows (id) WHERE directory_source = 'file';
 
 -- Imported shows rank after those of the directory file, whose rank is their index in it.
 CREATE SEQUENCE imported_show_ranks START 1000000000;
