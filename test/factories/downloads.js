@@ -14,8 +14,8 @@ export const episodeDetails = {
   chapters: [{ startSec: 0, title: 'The harbour wall' }]
 }
 
-/** Content that differs by URL, by version and by offset. */
-export const buildAudio = (url, version = 1) => Buffer.alloc(AUDIO_BYTES, `${version}:${url}|`)
+/** Content that differs by URL, version and offset. Jest compares text much faster than Buffers. */
+export const buildAudio = (url, version = 1) => ''.padEnd(AUDIO_BYTES, `${version}:${url}|`)
 
 /**
  * Serves audio and images to a fake file system, with support for Range and If-Range.
@@ -23,7 +23,7 @@ export const buildAudio = (url, version = 1) => Buffer.alloc(AUDIO_BYTES, `${ver
  */
 function createFakePublisher() {
   function createAudioResponse({ url, headers }) {
-    const audio = buildAudio(url, publisher.version)
+    const audio = Buffer.from(buildAudio(url, publisher.version))
     const etag = `"${publisher.version}"`
     const offset = headers['If-Range'] === etag ? Number(/\d+/.exec(headers.Range)[0]) : 0
     const range = `bytes ${offset}-${AUDIO_BYTES - 1}/${AUDIO_BYTES}`
@@ -102,7 +102,7 @@ function addShorthands(app, publisher) {
     queueEpisode,
     waitForDownload,
     listFileNames: () => [...fileSystem.files.keys()].sort(),
-    readAudio: (episode) => fileSystem.files.get(getDownload(episode).localPath),
+    readAudio: (episode) => fileSystem.files.get(getDownload(episode).localPath).toString(),
     downloadEpisode(episode) {
       queueEpisode(episode)
       return waitForDownload(episode, 'done')

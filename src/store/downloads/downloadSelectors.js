@@ -55,9 +55,9 @@ export const selectDownloadedBytes = createSelector(selectDoneDownloads, (downlo
 /** `{ receivedBytes, totalBytes }`, from the first response on. `totalBytes` can be null. */
 export const selectDownloadProgress = (state, episodeId) => state.downloads.progress[episodeId]
 
-/** `{ notes, chapters }` from the podcast cache, else from the episode's download. */
+/** `{ notes, chapters }` from the episode's download, else from the podcast cache. */
 export const selectStoredEpisodeDetails = (state, episodeId) =>
-  selectEpisodeDetails(state, episodeId) ?? state.downloads.details[episodeId]
+  state.downloads.details[episodeId] ?? selectEpisodeDetails(state, episodeId)
 
 export const selectPlayingDownloadId = (state) => state.downloads.inUse?.episodeId
 

@@ -36,7 +36,7 @@ function DeleteAction({ episodeId }) {
     <Pressable
       aria-hidden
       tabIndex={-1}
-      testID={`swipe-delete-${episodeId}`}
+      testID="swipe-delete"
       className="w-24 items-center justify-center gap-0.5 bg-redZone active:opacity-70"
       onPress={() => dispatch(downloadsRemoved([episodeId]))}
     >
