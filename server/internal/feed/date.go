@@ -36,7 +36,8 @@ var (
 // parseDate returns the zero time for an unreadable date. gofeed's result serves for the numeric formats.
 // Dates with a month name are read here, because gofeed takes most zone names for UTC and fails on misspellings.
 func parseDate(text string, gofeedDate *time.Time) time.Time {
-	date, isValid := parseNamedMonthDate(strings.ToLower(text))
+	// Fields also splits on no-break spaces, which \s does not match.
+	date, isValid := parseNamedMonthDate(strings.Join(strings.Fields(strings.ToLower(text)), " "))
 	if !isValid && gofeedDate != nil {
 		date = *gofeedDate
 	}

@@ -110,6 +110,7 @@ func TestParseReadsDates(t *testing.T) {
 		{"two-digit year", "05 Mar 24 10:00 +0100", "2024-03-05T09:00:00Z"},
 		{"German", "Di, 05 Dez 2023 10:00:00 MEZ", "2023-12-05T09:00:00Z"},
 		{"French", "mar., 02 juil. 2024 10:00:00 +0200", "2024-07-02T08:00:00Z"},
+		{"no-break spaces", "5\u00a0Mar\u00a02024\u00a010:00\u202fPM", "2024-03-05T22:00:00Z"},
 		{"hour 34", "Tue, 05 Mar 2024 34:00:00 GMT", "2024-03-05T12:00:00Z"},
 		{"three-digit second", "Tue, 05 Mar 2024 15:12:352 GMT", "2024-03-05T15:12:00Z"},
 		{"no such day", "Fri, 31 Feb 2024 10:00:00 GMT", ""},
