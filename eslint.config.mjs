@@ -30,7 +30,6 @@ export default defineConfig([
     'build/',
     'coverage/',
     'ios/',
-    'server/',
     'test-results/',
     'src/store/apis/generated/',
     // React Native's codegen reads these files, which have Flow annotations.
@@ -136,7 +135,7 @@ export default defineConfig([
   },
   {
     name: 'browser',
-    files: ['dev/preview/**/*.{js,jsx}', 'e2e/**'],
+    files: ['dev/preview/**/*.{js,jsx}', 'e2e/**', 'server/internal/website/assets/*.js'],
     languageOptions: { globals: globals.browser }
   },
   {

@@ -1,15 +1,19 @@
+const WEBSITE_LINK_PATH = '/sign-in/link?'
+
 const escapeHtml = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt()};`)
 
+function renderLink(link, previewUrl) {
+  return link.includes(WEBSITE_LINK_PATH)
+    ? `<a href="${escapeHtml(link)}">Open the link on the website</a>`
+    : `<a href="${previewUrl}?link=${encodeURIComponent(link)}">Open the link in the preview</a>`
+}
+
 function renderMessage({ to, subject, text, links, receivedAt }, previewUrl) {
-  const previewLink =
-    links.length > 0
-      ? `<a href="${previewUrl}?link=${encodeURIComponent(links[0])}">Open the link in the preview</a>`
-      : ''
   return `<article>
     <h2>${escapeHtml(subject)}</h2>
     <p class="details">To ${escapeHtml(to.join(', '))} at ${receivedAt}</p>
     <pre>${escapeHtml(text)}</pre>
-    ${previewLink}
+    ${links.length > 0 ? renderLink(links[0], previewUrl) : ''}
   </article>`
 }
 
