@@ -4,8 +4,11 @@ import { buildPreset } from '../../../test/factories/records'
 import { RENEWAL_DELAY_MS, installAccountBackend } from '../../../test/handlers/account'
 import { createFailingHandlers } from '../../../test/handlers/failures'
 import { mswServer } from '../../../test/mswServer'
+import { flushStorage } from '../persistence'
+import { togglePreset } from '../presets'
 import { saveRecord, selectRecords } from '../records'
 import { selectSyncStatus, syncNow } from '../sync'
+import { selectNotice } from '../ui'
 
 import {
   deleteAccount,
@@ -88,6 +91,22 @@ describe('an expired session', () => {
     expect(listPresetIds()).toEqual([])
     expect(backend.getDatabase(OTHER_EMAIL).listRecords('presets')).toEqual([])
   })
+
+  it("does not offer its Undo to another account's listener", async () => {
+    app.store.dispatch(togglePreset('jazz'))
+
+    await signIn(app, OTHER_EMAIL)
+
+    expect(selectFromApp(selectNotice)).toBeNull()
+  })
+
+  it('leaves no token behind when another account signs in', async () => {
+    await signIn(app, OTHER_EMAIL)
+
+    expect([...app.device.secureStorage.values.values()]).toEqual([
+      selectFromApp(selectSessionToken)
+    ])
+  })
 })
 
 describe('sign-out', () => {
@@ -104,6 +123,22 @@ describe('sign-out', () => {
     app = await app.restart()
 
     expect(selectFromApp(selectIsSignedIn)).toBe(false)
+    expect(listPresetIds()).toEqual([])
+  })
+
+  it('also removes the records that could not be read at launch', async () => {
+    await app.store.dispatch(flushStorage())
+    const storage = createFakeStorage(new Map(app.device.storage.values))
+    const { getMany } = storage
+    storage.getMany = (keys) =>
+      keys.some((key) => key.startsWith('state:records:presets:'))
+        ? Promise.reject(new Error('I/O error'))
+        : getMany(keys)
+    app = await app.restart({ device: { storage } })
+
+    await app.store.dispatch(signOut())
+    app = await app.restart()
+
     expect(listPresetIds()).toEqual([])
   })
 

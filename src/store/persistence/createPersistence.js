@@ -3,7 +3,7 @@ import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 import { listCollections, restoreCollections, writeChangedEntries } from './collections'
 import { loadStoredState } from './loadStoredState'
 import { storageLoaded, storageWriteFailed } from './persistenceActions'
-import { getFieldsKey, getKeyDomain } from './storageKeys'
+import { getFieldsKey, getKeyDomain, isQuarantineKey } from './storageKeys'
 import { createStorageWriter } from './storageWriter'
 
 /**
@@ -12,6 +12,7 @@ import { createStorageWriter } from './storageWriter'
  * @typedef {object} PersistenceDeclaration
  * @property {Record<string, import('zod').ZodType>} [fields] Small properties of the slice, which
  *   redux-persist stores together under one key.
+ * @property {boolean} [isDeviceScoped] Nothing in the domain belongs to an account.
  * @property {number} [version] The format of `fields`; 1 by default.
  * @property {Record<number, (fields: object) => object>} [migrations] By the version they produce.
  * @property {Record<string, CollectionDeclaration>} [collections] Properties of the slice that map
@@ -110,6 +111,18 @@ export function createPersistence(storage, declarations) {
     )
   }
 
+  /** Removes the account's values that clearing the state cannot reach, since none were loaded. */
+  async function removeUnloadedValues() {
+    function isUnloaded(key) {
+      const domain = getKeyDomain(key)
+      const isReadOnly = storedState.readOnlyDomains.has(domain)
+      return isQuarantineKey(key) || (isReadOnly && !declarations[domain]?.isDeviceScoped)
+    }
+
+    const keys = (await storage.getAllKeys()).filter(isUnloaded)
+    if (keys.length > 0) await storage.removeMany(keys)
+  }
+
   async function flush() {
     if (!persistor) return false
     await persistor.flush()
@@ -123,5 +136,5 @@ export function createPersistence(storage, declarations) {
     writer?.cancelRetry()
   }
 
-  return { wrapReducer, load, flush, close }
+  return { wrapReducer, load, removeUnloadedValues, flush, close }
 }

@@ -3,7 +3,6 @@ import { appBackgrounded } from '../runtime'
 import { showNotice } from '../ui'
 
 import { flushStorage, storageLoaded, storageWriteFailed } from './persistenceActions'
-import { isQuarantineKey } from './storageKeys'
 
 export function startPersistenceListeners(startListening) {
   startListening({
@@ -24,20 +23,9 @@ export function startPersistenceListeners(startListening) {
     }
   })
 
-  // A quarantined value can hold data of the account that is leaving.
   startListening({
     actionCreator: profileCleared,
-    async effect(
-      action,
-      {
-        extra: {
-          device: { storage }
-        }
-      }
-    ) {
-      const keys = (await storage.getAllKeys()).filter(isQuarantineKey)
-      if (keys.length > 0) await storage.removeMany(keys)
-    }
+    effect: (action, { extra }) => extra.persistence.removeUnloadedValues()
   })
 
   // The system may suspend or end the app at any time once it is in the background.

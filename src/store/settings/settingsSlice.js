@@ -17,6 +17,7 @@ const settingsSlice = createSlice({
 export const { toggleAirplaneMode, speedChanged } = settingsSlice.actions
 
 export const settingsPersistence = {
+  isDeviceScoped: true,
   fields: { airplaneMode: z.boolean(), speed: z.number().positive() }
 }
 

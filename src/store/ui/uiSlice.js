@@ -1,5 +1,7 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit'
 
+import { profileCleared } from '../records'
+
 const addId = (payload) => ({ payload: { ...payload, id: nanoid() } })
 
 const uiSlice = createSlice({
@@ -33,7 +35,13 @@ const uiSlice = createSlice({
     voiceChoiceClosed(state) {
       state.voiceChoice = null
     }
-  }
+  },
+  // An Undo action or a match can carry a record of the account that is leaving.
+  extraReducers: (builder) =>
+    builder.addCase(profileCleared, (state) => {
+      state.notice = null
+      state.voiceChoice = null
+    })
 })
 
 export const {
