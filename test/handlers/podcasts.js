@@ -4,6 +4,9 @@ import { getApiUrl } from '../testConfig'
 
 import { createFailingHandlers, sendError } from './failures'
 
+// As on the server, punctuation separates words.
+const toSearchText = (text) => text.toLowerCase().replace(/\p{P}/gu, ' ')
+
 function sendPage(name, items, searchParams) {
   const start = Number(searchParams.get('cursor') ?? 0)
   const end = start + Number(searchParams.get('limit') ?? 50)
@@ -42,7 +45,7 @@ export function createPodcastHandlers(content = {}) {
         (show) =>
           show.category === (category ?? show.category) &&
           show.region === (region ?? show.region) &&
-          show.title.toLowerCase().includes(query.toLowerCase())
+          toSearchText(show.title).includes(toSearchText(query))
       )
       return sendPage('shows', matches, searchParams)
     }),

@@ -62,16 +62,18 @@ export function createShowRow(state, show) {
   )
 }
 
-export function createEpisodeRow(state, { episode, show }) {
+/** `detail` precedes the date. `artworkUri` is the artwork file of a download. */
+export function createEpisodeRow(state, { episode, show }, { detail, artworkUri } = {}) {
   const position = selectEpisodePosition(state, episode.id)
   const { text, ratio } = describeProgress(episode.durationSec, position)
+  const artworkUrl = artworkUri ?? show?.artworkUrl
 
   return createItemRow(
     { type: 'episode', id: episode.id },
     {
       title: episode.title,
-      subtitle: joinDetails(formatPublicationDate(episode.publishedAt), text),
-      artwork: show && describeShowArtwork(show, selectIsNetworkAllowed(state)),
+      subtitle: joinDetails(detail, formatPublicationDate(episode.publishedAt), text),
+      artwork: show && describeShowArtwork({ ...show, artworkUrl }, selectIsNetworkAllowed(state)),
       isPlaying: selectCurrentItem(state)?.id === episode.id,
       progress: position?.completed ? 1 : (ratio ?? undefined)
     }

@@ -1,9 +1,7 @@
 import { i18n } from '../../i18n'
 import { selectDownloadedEpisode, selectDownloadedEpisodes } from '../../store/downloads'
 import { selectFollowedShowIds, selectLatestEpisodes } from '../../store/follows'
-import { ERROR_KEYS } from '../../store/player'
 import {
-  PAGE_SIZE,
   getEpisodeListKey,
   getShowListKey,
   loadMoreEpisodes,
@@ -13,10 +11,9 @@ import {
   refreshShowList,
   selectEpisode,
   selectFacets,
-  selectList,
   selectShow
 } from '../../store/podcasts'
-import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
+import { selectIsNetworkAllowed } from '../../store/runtime'
 import { selectUpNextEpisodeIds } from '../../store/upNext'
 
 import {
@@ -24,14 +21,12 @@ import {
   createListRow,
   createMessageList,
   createMessageRow,
-  createShowRow,
-  encodeId
+  createShowRow
 } from './carRows'
+import { loadServerPage, selectFailureKey } from './serverPage'
 
-const MAX_LIST_AGE_MS = 5 * 60_000
-
-const getFailureKey = (state) =>
-  selectIsOnline(state) ? 'integrations.car.loadFailed' : ERROR_KEYS.noConnection
+const MENU_LIST_NAMES = ['latest', 'upNext', 'downloads', 'categories', 'regions']
+const FILTER_FIELD_BY_FACET_LIST = { categories: 'category', regions: 'region' }
 
 function selectEpisodeWithShow(state, episodeId) {
   const episode = selectEpisode(state, episodeId)
@@ -41,17 +36,28 @@ function selectEpisodeWithShow(state, episodeId) {
   )
 }
 
-function describeEpisodes(state, { titleKey, emptyKey, entries }) {
-  const title = i18n.t(titleKey)
-  if (entries.length === 0) return createMessageList(title, emptyKey)
-  return { title, entries, toRow: (entry) => createEpisodeRow(state, entry) }
-}
+/** A list of the episodes of several shows. `selectEntries` returns `{ episode, show }` entries. */
+const loadEpisodes =
+  ({ titleKey, emptyKey, selectEntries }) =>
+  (dispatch, getState, { device: { fileSystem } }) => {
+    const state = getState()
+    const title = i18n.t(titleKey)
+    const entries = selectEntries(state)
+    if (entries.length === 0) return createMessageList(title, emptyKey)
 
-const loadDownloads = () => (dispatch, getState) =>
-  describeEpisodes(getState(), {
+    const toRow = (entry) =>
+      createEpisodeRow(state, entry, {
+        detail: entry.show?.title,
+        artworkUri: entry.artworkPath && fileSystem.getUri(entry.artworkPath)
+      })
+    return { title, entries, toRow }
+  }
+
+const loadDownloads = () =>
+  loadEpisodes({
     titleKey: 'integrations.car.downloads',
     emptyKey: 'integrations.car.noDownloads',
-    entries: selectDownloadedEpisodes(getState())
+    selectEntries: selectDownloadedEpisodes
   })
 
 /** In airplane mode, every podcast list is the list of downloads. */
@@ -60,97 +66,67 @@ const withAirplaneFallback = (loadContent) => (location) => (dispatch, getState)
 
 const loadPodcastMenu = () => (dispatch, getState) => {
   const state = getState()
-  const menuRows = ['latest', 'upNext', 'downloads', 'categories'].map((name) =>
+  const menuRows = MENU_LIST_NAMES.map((name) =>
     createListRow({ name }, { title: i18n.t(`integrations.car.${name}`) })
   )
-  const showRows = selectFollowedShowIds(state)
-    .flatMap((showId) => selectShow(state, showId) ?? [])
-    .map((show) => createShowRow(state, show))
   const section = i18n.t('integrations.car.following')
-  const followingRows =
-    showRows.length > 0 ? showRows : [createMessageRow('integrations.car.noFollows')]
+  const showIds = selectFollowedShowIds(state).filter((showId) => selectShow(state, showId))
+  const followingEntries =
+    showIds.length > 0 ? showIds : [{ ...createMessageRow('integrations.car.noFollows'), section }]
 
   return {
     title: i18n.t('receiver.keys.podcasts'),
-    entries: [...menuRows, ...followingRows.map((row) => ({ ...row, section }))]
+    entries: [...menuRows, ...followingEntries],
+    toRow: (entry) =>
+      typeof entry === 'string'
+        ? { ...createShowRow(state, selectShow(state, entry)), section }
+        : entry
   }
 }
 
-const loadLatest = () => (dispatch, getState) =>
-  describeEpisodes(getState(), {
+const loadLatest = () =>
+  loadEpisodes({
     titleKey: 'integrations.car.latest',
     emptyKey: 'integrations.car.noFollows',
-    entries: selectLatestEpisodes(getState()).map(({ id }) => selectEpisodeWithShow(getState(), id))
+    selectEntries: (state) =>
+      selectLatestEpisodes(state).map(({ id }) => selectEpisodeWithShow(state, id))
   })
 
-const loadUpNext = () => (dispatch, getState) =>
-  describeEpisodes(getState(), {
+const loadUpNext = () =>
+  loadEpisodes({
     titleKey: 'integrations.car.upNext',
     emptyKey: 'integrations.car.noUpNext',
-    entries: selectUpNextEpisodeIds(getState()).flatMap(
-      (id) => selectEpisodeWithShow(getState(), id) ?? []
-    )
+    selectEntries: (state) =>
+      selectUpNextEpisodeIds(state).flatMap((id) => selectEpisodeWithShow(state, id) ?? [])
   })
 
-const loadCategories = () => async (dispatch, getState) => {
+/** The directory's categories or its regions. */
+const loadFacets = (location) => async (dispatch, getState) => {
   await dispatch(refreshFacets())
-  const title = i18n.t('integrations.car.categories')
-  const categories = selectFacets(getState())?.categories
-  if (!categories) return createMessageList(title, getFailureKey(getState()))
-  if (categories.length === 0) return createMessageList(title, 'integrations.car.empty')
+  const title = i18n.t(`integrations.car.${location.name}`)
+  const facets = selectFacets(getState())?.[location.name]
+  if (!facets) return createMessageList(title, selectFailureKey(getState()))
+  if (facets.length === 0) return createMessageList(title, 'integrations.car.empty')
 
-  return {
-    title,
-    entries: categories.map(({ name }) =>
-      createListRow({ name: 'category', category: name }, { title: name })
-    )
-  }
+  const filterField = FILTER_FIELD_BY_FACET_LIST[location.name]
+  const toRow = ({ name }) =>
+    createListRow({ name: 'shows', filter: { [filterField]: name } }, { title: name })
+  return { title, entries: facets, toRow }
 }
 
-/** The rows of one page of a list that the server pages, with rows to the neighboring pages. */
-const loadServerPage =
-  ({ location, listKey, refresh, loadMore, toRow }) =>
-  async (dispatch, getState) => {
-    const { pageIndex = 0 } = location
-    const start = pageIndex * PAGE_SIZE
-    const getList = () => selectList(getState(), listKey)
-
-    if (!getList() || Date.now() - getList().loadedAtMs > MAX_LIST_AGE_MS) await dispatch(refresh)
-    for (let loadCount = 0; loadCount < pageIndex && getList()?.ids.length <= start; loadCount++)
-      await dispatch(loadMore)
-
-    const { ids, nextCursor } = getList() ?? { ids: [] }
-    const rows = ids.slice(start, start + PAGE_SIZE).map((id) => toRow(getState(), id))
-    if (rows.length === 0)
-      return [
-        createMessageRow(
-          getList() && !nextCursor ? 'integrations.car.empty' : getFailureKey(getState())
-        )
-      ]
-
-    const createPageRow = (offset, titleKey) => ({
-      kind: 'page',
-      id: encodeId({ ...location, ranges: [], pageIndex: pageIndex + offset }),
-      title: i18n.t(titleKey)
-    })
-    if (pageIndex > 0) rows.unshift(createPageRow(-1, 'integrations.car.previousPage'))
-    if (nextCursor || ids.length > start + PAGE_SIZE)
-      rows.push(createPageRow(1, 'integrations.car.nextPage'))
-    return rows
-  }
-
-const loadCategory = (location) => async (dispatch) => {
-  const filter = { category: location.category }
+const loadShows = (location) => async (dispatch) => {
+  const { filter } = location
   const entries = await dispatch(
     loadServerPage({
       location,
       listKey: getShowListKey(filter),
       refresh: refreshShowList(filter),
       loadMore: loadMoreShows(filter),
-      toRow: (state, showId) => createShowRow(state, selectShow(state, showId))
+      selectEntry: selectShow,
+      createRow: createShowRow
     })
   )
-  return { title: location.category, entries }
+  return { title: filter.category ?? filter.region, entries }
 }
 
 const loadShow = (location) => async (dispatch, getState) => {
@@ -161,7 +137,8 @@ const loadShow = (location) => async (dispatch, getState) => {
       listKey: getEpisodeListKey(showId),
       refresh: refreshEpisodeList(showId),
       loadMore: loadMoreEpisodes(showId),
-      toRow: (state, episodeId) => createEpisodeRow(state, selectEpisodeWithShow(state, episodeId))
+      selectEntry: selectEpisodeWithShow,
+      createRow: createEpisodeRow
     })
   )
   return {
@@ -174,8 +151,9 @@ export const podcastListLoaders = {
   podcasts: withAirplaneFallback(loadPodcastMenu),
   latest: withAirplaneFallback(loadLatest),
   upNext: withAirplaneFallback(loadUpNext),
-  categories: withAirplaneFallback(loadCategories),
-  category: withAirplaneFallback(loadCategory),
+  categories: withAirplaneFallback(loadFacets),
+  regions: withAirplaneFallback(loadFacets),
+  shows: withAirplaneFallback(loadShows),
   show: withAirplaneFallback(loadShow),
   downloads: loadDownloads
 }

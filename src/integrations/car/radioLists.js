@@ -2,7 +2,12 @@ import { i18n } from '../../i18n'
 import { ERROR_KEYS } from '../../store/player'
 import { selectPresetStationIds } from '../../store/presets'
 import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
-import { loadCatalog, selectKnownStation } from '../../store/stations'
+import {
+  loadCatalog,
+  selectCatalogStatus,
+  selectKnownStation,
+  selectRemovedStation
+} from '../../store/stations'
 import { selectVoiceChoice } from '../../store/ui'
 import { formatDistance } from '../../tools/formatStation'
 
@@ -26,26 +31,42 @@ const TAB_KEYS_BY_GROUP_KIND = {
 const listOfflineRows = (state) =>
   selectIsOnline(state) ? [] : [createMessageRow(ERROR_KEYS.noConnection)]
 
-function listPresetRows(state) {
+function createPresetRow(state, stationId) {
+  const station = selectKnownStation(state, stationId)
+  if (station) return createStationRow(state, station)
+  // A preset that a sync has just brought has no stored copy until the catalog has loaded.
+  if (selectCatalogStatus(state) === 'loading') {
+    return { ...createMessageRow('general.loading'), id: stationId }
+  }
+  return {
+    kind: 'message',
+    id: stationId,
+    title: selectRemovedStation(state, stationId)?.name ?? i18n.t('radio.presets.unavailable'),
+    subtitle: i18n.t('radio.presets.unavailableReason')
+  }
+}
+
+/** Message rows, and the station ids of the presets. */
+function listPresetEntries(state) {
   if (!selectIsNetworkAllowed(state)) return [createMessageRow(ERROR_KEYS.airplaneMode)]
 
-  const rows = selectPresetStationIds(state)
-    .flatMap((stationId) => selectKnownStation(state, stationId) ?? [])
-    .map((station) => createStationRow(state, station))
-  return rows.length > 0
-    ? [...listOfflineRows(state), ...rows]
+  const stationIds = selectPresetStationIds(state)
+  return stationIds.length > 0
+    ? [...listOfflineRows(state), ...stationIds]
     : [createMessageRow('receiver.noPresets')]
 }
 
 const loadPresets = () => (dispatch, getState) => {
+  const state = getState()
   const section = i18n.t('integrations.voice.question')
-  const choiceRows = (selectVoiceChoice(getState()) ?? []).map(({ target, ...fields }) =>
+  const choiceRows = (selectVoiceChoice(state) ?? []).map(({ target, ...fields }) =>
     createItemRow(target, { ...fields, section })
   )
 
   return {
     title: i18n.t('radio.tabs.presets'),
-    entries: [...choiceRows, ...listPresetRows(getState())]
+    entries: [...choiceRows, ...listPresetEntries(state)],
+    toRow: (entry) => (typeof entry === 'string' ? createPresetRow(state, entry) : entry)
   }
 }
 

@@ -8,22 +8,20 @@ import {
   selectFollowedShowIds,
   selectLatestEpisodes
 } from '../../store/follows'
-import { selectNowPlaying } from '../../store/player'
+import { selectIsPlaybackIntended, selectNowPlaying } from '../../store/player'
 import { selectPresetStationIds } from '../../store/presets'
 import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
-import { selectCatalogStatus, selectCustomStations } from '../../store/stations'
+import { selectCatalogStatus, selectKnownStationsById } from '../../store/stations'
 import { playTarget } from '../../store/targets'
 import { selectVoiceChoice, voiceChoiceClosed } from '../../store/ui'
 import { selectUpNextEpisodeIds } from '../../store/upNext'
-import { withTimeout } from '../../tools/withTimeout'
 import { observeState } from '../observeState'
 import { toPlaybackResult } from '../playbackResult'
 
-import { createMessageRow, encodeId } from './carRows'
+import { encodeId } from './carRows'
+import { createListResponder } from './listResponder'
 import { loadCarList } from './loadCarList'
 import { selectNowPlayingButtons, toggleNowPlayingSaved } from './nowPlayingButtons'
-
-const LOADING_ROW_DELAY_MS = 2000
 
 const TAB_TITLE_KEYS = {
   presets: 'radio.tabs.presets',
@@ -37,11 +35,13 @@ const selectListInputs = createSelector(
   [
     selectBriefDate,
     selectCatalogStatus,
-    selectCustomStations,
     selectDownloadedEpisodes,
     selectFollowedShowIds,
     selectIsNetworkAllowed,
     selectIsOnline,
+    // An episode row's progress is brought up to date at each pause.
+    selectIsPlaybackIntended,
+    selectKnownStationsById,
     selectLatestEpisodes,
     selectNowPlaying,
     selectPresetStationIds,
@@ -51,33 +51,18 @@ const selectListInputs = createSelector(
   (...inputs) => inputs
 )
 
-const createSession = () => ({ slowLoadsByListId: new Map(), nearbyEntries: null })
+const createSession = () => ({ nearbyEntries: null })
 
 export const startCar =
   () =>
   (dispatch, getState, { device: { carDisplay } }) => {
     let session = createSession()
 
-    /** A slow list is answered with a loading row, and the car asks again once it has loaded. */
-    async function getList({ listId, limits }) {
-      const { slowLoadsByListId } = session
-      const listPromise =
-        slowLoadsByListId.get(listId) ?? dispatch(loadCarList(JSON.parse(listId), limits, session))
-      slowLoadsByListId.delete(listId)
-
-      const isSettled = await withTimeout(
-        Promise.allSettled([listPromise]),
-        LOADING_ROW_DELAY_MS
-      ).catch(() => false)
-      if (isSettled) return listPromise
-
-      slowLoadsByListId.set(listId, listPromise)
-      Promise.allSettled([listPromise]).then(carDisplay.refreshLists)
-      return {
-        title: i18n.t('general.appName'),
-        sections: [{ rows: [createMessageRow('general.loading')] }]
-      }
-    }
+    const getList = createListResponder({
+      loadList: ({ listId, limits }) => dispatch(loadCarList(JSON.parse(listId), limits, session)),
+      getListInputs: () => selectListInputs(getState()),
+      refreshLists: carDisplay.refreshLists
+    })
 
     carDisplay.registerHandlers({
       getTabs: () =>

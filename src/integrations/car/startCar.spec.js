@@ -3,6 +3,8 @@ import {
   startIntegrations,
   waitForResult
 } from '../../../test/createHeadlessApp'
+import { advanceTime } from '../../../test/createPlayerTestApp'
+import { addCompletedDownload } from '../../../test/factories/completedDownload'
 import {
   buildEpisodes,
   buildFollow,
@@ -10,7 +12,11 @@ import {
   scienceShow
 } from '../../../test/factories/podcasts'
 import { jazzStation, newsStation, testStations } from '../../../test/factories/stations'
-import { createPodcastHandlers } from '../../../test/handlers/podcasts'
+import { createFailingBriefHandlers } from '../../../test/handlers/brief'
+import {
+  createFailingPodcastHandlers,
+  createPodcastHandlers
+} from '../../../test/handlers/podcasts'
 import { mswServer } from '../../../test/mswServer'
 import { selectIsFollowing } from '../../store/follows'
 import { selectIsPreset, togglePreset } from '../../store/presets'
@@ -84,6 +90,31 @@ describe('radio in the car', () => {
     expect((await openList(app, 'Radio', 'Popular')).titles).toHaveLength(testStations.length)
   })
 
+  it('does not answer with a slow list that predates airplane mode', async () => {
+    const app = await createHeadlessApp()
+    const { locationProvider } = app.device
+    locationProvider.getCoordinates = () =>
+      new Promise((resolve) => setTimeout(resolve, 3000, locationProvider.coordinates))
+    const [nearbyRow] = (await openList(app, 'Radio')).rows
+    await openList(app, 'Radio', nearbyRow.title)
+    await advanceTime(3000)
+
+    await app.dispatch(toggleAirplaneMode())
+
+    const { sections } = await app.device.carDisplay.simulateListRequest(nearbyRow.id)
+    expect(sections[0].rows).toMatchObject([{ title: 'Airplane mode is on.' }])
+  })
+
+  it('names a preset that has left the catalog', async () => {
+    const firstApp = await createHeadlessApp({ presets: [jazzStation] })
+    const app = await startIntegrations(await firstApp.restart({ stations: [newsStation] }))
+    await advanceTime(0)
+
+    expect((await openList(app, 'Presets')).rows).toMatchObject([
+      { kind: 'message', title: jazzStation.name, subtitle: "Not in this version's station list" }
+    ])
+  })
+
   it('says that there is no connection above the presets', async () => {
     const app = await createHeadlessApp({ presets: [jazzStation] })
     await app.setOnline(false)
@@ -124,15 +155,32 @@ describe('podcasts in the car', () => {
     expect(rows.filter(({ kind }) => kind === 'item')).toHaveLength(20)
   })
 
-  it('lists the shows of a category', async () => {
-    const { titles } = await openList(
-      await createHeadlessApp(),
-      'Podcasts',
-      'Categories',
-      scienceShow.category
-    )
+  it.each([
+    ['Categories', scienceShow.category],
+    ['Regions', scienceShow.region]
+  ])('lists the shows under %s, %s', async (menuTitle, facetName) => {
+    const { titles } = await openList(await createHeadlessApp(), 'Podcasts', menuTitle, facetName)
 
     expect(titles).toEqual([scienceShow.title])
+  })
+
+  it("names each episode's show in a list of several shows", async () => {
+    const app = await createHeadlessApp()
+    await app.dispatch(addToUpNext(scienceEpisodes[1].id))
+
+    const { rows } = await openList(app, 'Podcasts', 'Up Next')
+
+    expect(rows[0].subtitle).toContain(scienceShow.title)
+  })
+
+  it('lists a download with its stored artwork in airplane mode', async () => {
+    const app = await createHeadlessApp()
+    await app.dispatch(addCompletedDownload(scienceEpisodes[0]))
+    await app.dispatch(toggleAirplaneMode())
+
+    const { rows } = await openList(app, 'Podcasts')
+
+    expect(rows[0].artwork.imageUrl).toBe(`file:///downloads/${scienceEpisodes[0].id}.jpg`)
   })
 
   it('lists Up Next', async () => {
@@ -141,6 +189,21 @@ describe('podcasts in the car', () => {
 
     expect((await openList(app, 'Podcasts', 'Up Next')).titles).toEqual([scienceEpisodes[1].title])
   })
+})
+
+it('stops reloading two displayed lists that both time out', async () => {
+  mswServer.use(...createFailingBriefHandlers('slow'), ...createFailingPodcastHandlers('slow'))
+  const { carDisplay } = (await createHeadlessApp()).device
+  const requestLists = () =>
+    ['brief', 'categories'].map((name) => carDisplay.simulateListRequest(JSON.stringify({ name })))
+  carDisplay.subscribeToRefresh(requestLists)
+  requestLists()
+  await advanceTime(60_000)
+  const refreshCount = carDisplay.getRefreshCount()
+
+  await advanceTime(60_000)
+
+  expect(carDisplay.getRefreshCount()).toBe(refreshCount)
 })
 
 describe('Now Playing in the car', () => {

@@ -1,94 +1,19 @@
 import { i18n } from '../../i18n'
-import { selectDownloadedEpisodes } from '../../store/downloads'
-import { selectFollowedShowIds, selectIsFollowing } from '../../store/follows'
-import { ERROR_KEYS, createStationMedia, selectNowPlaying } from '../../store/player'
-import { searchShows, selectShow } from '../../store/podcasts'
-import { selectPresetStationIds } from '../../store/presets'
+import { ERROR_KEYS, selectNowPlaying } from '../../store/player'
 import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
-import { loadCatalog, selectCustomStations } from '../../store/stations'
-import { withTimeout } from '../../tools/withTimeout'
+import { loadCatalog } from '../../store/stations'
 
+import { findByName } from './findByName'
 import { matchGenre } from './matchGenre'
-import { matchMisheardNames, matchNames } from './matchNames'
-import { extractRequestText, listSpellings } from './spokenForms'
+import { extractRequestText } from './spokenForms'
 
 /** @typedef {{ target: import('../../store/targets').PlaybackTarget, title: string, subtitle?: string }} Match */
 
-const MAX_CHOICE_COUNT = 5
 const MAX_QUERY_LENGTH = 200
-// Search ranks exact names first, so the rest holds only weaker partial matches.
-const MAX_SEARCH_RESULT_COUNT = 300
-// A misheard name is compared with the presets and this many of the most popular stations.
-const MISHEARING_STATION_COUNT = 10_000
-const SHOW_SEARCH_TIMEOUT_MS = 2500
 
 // A bare "news" is the genre.
 const BRIEF_REQUEST =
   /^((the|my|todays|daily|morning|latest) )+news$|^((the|my|todays|daily|morning|latest|news) )*(brief|briefing|headlines)$/
-
-const isShow = (candidate) => 'show' in candidate
-
-function describeCandidate(candidate) {
-  if (isShow(candidate)) {
-    const { id, title, publisher } = candidate.show
-    return { target: { type: 'show', id }, title, subtitle: publisher }
-  }
-  const { item, title, subtitle } = createStationMedia(candidate)
-  return { target: item, title, subtitle }
-}
-
-const listShowCandidates = (name) => async (dispatch, getState) => {
-  const state = getState()
-  const shows = selectDownloadedEpisodes(state).map(({ show }) => show)
-
-  if (selectIsOnline(state)) {
-    shows.push(...selectFollowedShowIds(state).flatMap((showId) => selectShow(state, showId) ?? []))
-    // The library and the stations can still answer when the server does not.
-    shows.push(
-      ...(await withTimeout(dispatch(searchShows(name)), SHOW_SEARCH_TIMEOUT_MS).catch(() => []))
-    )
-  }
-  const showsById = new Map(shows.map((show) => [show.id, show]))
-  return [...showsById.values()].map((show) => ({ name: show.title, show }))
-}
-
-const findByName =
-  (text, mediaType) =>
-  async (dispatch, getState, { catalog }) => {
-    const spellings = listSpellings(text)
-    const shows =
-      mediaType === 'station' ? [] : await dispatch(listShowCandidates(spellings.at(-1)))
-    const state = getState()
-    const presetIds = new Set(selectPresetStationIds(state))
-    const includesStations = mediaType !== 'show' && selectIsOnline(state)
-
-    const addLibrary = (listStations) =>
-      includesStations ? [...selectCustomStations(state), ...listStations(), ...shows] : shows
-    const searchCatalog = () =>
-      new Set(
-        spellings.flatMap((spelling) =>
-          catalog.searchStations(spelling).slice(0, MAX_SEARCH_RESULT_COUNT)
-        )
-      )
-    const listLikelyStations = () =>
-      catalog
-        .listStations()
-        .filter(({ id }, rank) => rank < MISHEARING_STATION_COUNT || presetIds.has(id))
-
-    let matches = matchNames(addLibrary(searchCatalog), spellings)
-    if (matches.length === 0)
-      matches = matchMisheardNames(addLibrary(listLikelyStations), spellings)
-
-    const isSaved = (match) =>
-      isShow(match) ? selectIsFollowing(state, match.show.id) : presetIds.has(match.id)
-    // A show has no popularity. The directory is small, so a match in it ranks high.
-    const getRank = (match) => (isSaved(match) ? 1000 : 0) + (match.popularity ?? 100)
-
-    return matches
-      .sort((first, second) => getRank(second) - getRank(first))
-      .slice(0, MAX_CHOICE_COUNT)
-      .map(describeCandidate)
-  }
 
 const findGenre =
   (names) =>
@@ -107,11 +32,13 @@ const findGenre =
 const findMatches =
   ({ query, genreNames, mediaType }) =>
   async (dispatch, getState) => {
-    const text = extractRequestText(query.slice(0, MAX_QUERY_LENGTH))
+    const boundedQuery = query.slice(0, MAX_QUERY_LENGTH)
+    const text = extractRequestText(boundedQuery)
 
     if (BRIEF_REQUEST.test(text) || (mediaType === 'news' && ['', 'news'].includes(text))) {
       const brief = { target: { type: 'latestBrief' }, title: i18n.t('player.briefTitle') }
-      return selectIsOnline(getState()) ? [brief] : []
+      // Without a connection, the device speaks the stored edition.
+      return selectIsNetworkAllowed(getState()) ? [brief] : []
     }
     if (text === '' && genreNames.length === 0) {
       return [
@@ -128,7 +55,7 @@ const findMatches =
     const bareGenre = mediaType === 'show' ? [] : dispatch(findGenre([text]))
     if (bareGenre.length > 0) return bareGenre
 
-    const nameMatches = await dispatch(findByName(text, mediaType))
+    const nameMatches = await dispatch(findByName(boundedQuery, mediaType))
     return nameMatches.length > 0
       ? nameMatches
       : dispatch(findGenre([text.replace(/ radio$/, ''), ...genreNames]))

@@ -1,13 +1,16 @@
 import { createHeadlessApp, waitForResult } from '../../../test/createHeadlessApp'
-import { scienceEpisodes, scienceShow } from '../../../test/factories/podcasts'
+import { buildBrief } from '../../../test/factories/brief'
+import { buildShow, scienceEpisodes, scienceShow } from '../../../test/factories/podcasts'
 import {
   buildStation,
   buildStations,
   jazzStation,
   testStations
 } from '../../../test/factories/stations'
+import { createBriefHandlers } from '../../../test/handlers/brief'
 import { createPodcastHandlers } from '../../../test/handlers/podcasts'
 import { mswServer } from '../../../test/mswServer'
+import { loadBrief } from '../../store/brief'
 import { pausePlayback, selectCurrentItem } from '../../store/player'
 import { saveEpisodePosition } from '../../store/positions'
 import { toggleAirplaneMode } from '../../store/settings'
@@ -22,6 +25,8 @@ const stations = [
   buildStation({ id: 'harbor-4', name: 'Harbor Radio 4' }),
   buildStation({ id: 'harbor-4-extra', name: 'Harbor Radio 4 Extra' }),
   buildStation({ id: 'kzzt', name: 'KZZT 90.3 FM' }),
+  buildStation({ id: 'play-nova', name: 'Play Nova' }),
+  buildStation({ id: 'nova-classics', name: 'Nova Classics' }),
   buildStation({ id: 'lodz', name: 'Radio Łódź' })
 ]
 
@@ -42,7 +47,9 @@ describe('a spoken name', () => {
     ['radio lodz', 'lodz'],
     ['Meridean News', 'meridian-news'],
     ['Cascade Seattle', 'cascade-rock'],
-    ['drift wave', 'driftwave']
+    ['drift wave', 'driftwave'],
+    ['Play Nova', 'play-nova'],
+    ['play Nova Classics', 'nova-classics']
   ])('%p plays %p', async (query, expectedId) => {
     const app = await createHeadlessApp({ stations })
 
@@ -79,6 +86,15 @@ describe('a spoken name', () => {
     expect(matches.map(({ id }) => JSON.parse(id).id)).toEqual(
       [9, 1, 2, 3, 4].map((number) => `station-${number}`)
     )
+  })
+
+  it('offers a saved station that hundreds of matches outrank', async () => {
+    const manyStations = buildStations(400)
+    const app = await createHeadlessApp({ stations: manyStations, presets: [manyStations[399]] })
+
+    const { matches } = await sendRequest(app, { query: 'station' })
+
+    expect(matches[0].title).toBe('Station 400')
   })
 
   it('lists the matches on screen when the assistant cannot ask', async () => {
@@ -138,6 +154,28 @@ describe('a spoken show', () => {
     expect(getCurrentId(app)).toBe(scienceEpisodes[0].id)
   })
 
+  it.each(['How to Sail', 'One Small Boat', 'Harbour 9'])(
+    'finds %p in the directory, however its numbers are written',
+    async (title) => {
+      mswServer.use(...createPodcastHandlers({ shows: [buildShow({ title })] }))
+      const app = await createHeadlessApp({ stations })
+
+      const { matches } = await sendRequest(app, { query: title, mediaType: 'show' })
+
+      expect(matches).toMatchObject([{ title }])
+    }
+  )
+
+  it('finds a title with an apostrophe, at which the directory splits words', async () => {
+    const shows = [buildShow({ title: "O'Hara at Sea" })]
+    mswServer.use(...createPodcastHandlers({ shows }))
+    const app = await createHeadlessApp({ stations })
+
+    const { matches } = await sendRequest(app, { query: "O'Hara at sea" })
+
+    expect(matches).toMatchObject([{ title: shows[0].title }])
+  })
+
   it('resumes an unfinished episode', async () => {
     const app = await createHeadlessApp({ stations })
     await app.dispatch(
@@ -163,6 +201,18 @@ describe('other requests', () => {
     )
 
     expect(matches[0].target.type).toBe(expectedType)
+  })
+
+  it('speaks the stored brief without a connection', async () => {
+    jest.setSystemTime(Date.parse('2026-03-15T09:00:00Z'))
+    mswServer.use(...createBriefHandlers([buildBrief('2026-03-15')]))
+    const app = await createHeadlessApp({ stations })
+    await waitForResult(app.store.dispatch(loadBrief()))
+    await app.setOnline(false)
+
+    await sendRequest(app, { query: 'the news' })
+
+    expect(app.getStatus()).toBe('playing')
   })
 
   it('resumes the last item for an empty request', async () => {

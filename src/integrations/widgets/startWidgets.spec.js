@@ -6,6 +6,7 @@ import {
 import { advanceTime } from '../../../test/createPlayerTestApp'
 import { scienceEpisodes } from '../../../test/factories/podcasts'
 import { buildStations, jazzStation, newsStation } from '../../../test/factories/stations'
+import { stepPreset } from '../../store/player'
 import { toggleAirplaneMode } from '../../store/settings'
 
 beforeEach(() => jest.useFakeTimers())
@@ -51,6 +52,16 @@ describe('widget snapshot', () => {
     }
 
     expect(app.device.widgetHost.publishedSnapshots).toHaveLength(publishCount)
+  })
+
+  it('has a status while the wheel leaves a station that failed', async () => {
+    const app = await createHeadlessApp({ presets: [jazzStation, newsStation] })
+    await app.setOnline(false)
+    await app.playStation(jazzStation)
+
+    await app.dispatch(stepPreset(1))
+
+    expect(getSnapshot(app).statusText).toBe('Loading…')
   })
 
   it('has no remote logo in airplane mode', async () => {

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 
 import { i18n } from '../../i18n'
 import {
@@ -9,22 +8,12 @@ import {
   selectPlayerErrorKey,
   selectPlayerStatus
 } from '../../store/player'
-import { selectPresetStationIds } from '../../store/presets'
+import { selectPresetStations } from '../../store/presets'
 import { selectIsNetworkAllowed } from '../../store/runtime'
 import { selectKnownStation, selectLastStationId } from '../../store/stations'
 import { describeArtwork } from '../artwork'
 
 const MAX_PRESET_COUNT = 4
-
-const selectFirstPresets = createSelector(
-  [selectPresetStationIds, (state) => state.stations, (state) => state.records],
-  (stationIds, stations, records) =>
-    stationIds
-      .map((stationId) => selectKnownStation({ stations, records }, stationId))
-      .filter(Boolean)
-      .slice(0, MAX_PRESET_COUNT),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
-)
 
 function selectLastStation(state) {
   const stationId = selectLastStationId(state)
@@ -33,7 +22,8 @@ function selectLastStation(state) {
 
 function selectStatusKey(state) {
   const status = selectPlayerStatus(state)
-  if (status === 'error') return selectPlayerErrorKey(state)
+  // The error has no key once the tuning wheel has moved on.
+  if (status === 'error') return selectPlayerErrorKey(state) ?? 'integrations.widgets.loading'
   if (status === 'playing' && selectNowPlaying(state).station) return 'integrations.widgets.live'
   return `integrations.widgets.${status}`
 }
@@ -44,7 +34,7 @@ export const selectWidgetSnapshot = createSelector(
     selectNowPlaying,
     selectIsPlaybackIntended,
     selectStatusKey,
-    selectFirstPresets,
+    selectPresetStations,
     selectLastStation,
     selectIsNetworkAllowed
   ],
@@ -69,7 +59,7 @@ export const selectWidgetSnapshot = createSelector(
     return {
       nowPlaying: nowPlaying && describeMedia(nowPlaying),
       statusText: i18n.t(statusKey),
-      presets: presets.map(describeStation),
+      presets: presets.slice(0, MAX_PRESET_COUNT).map(describeStation),
       lastStation: lastStation ? describeStation(lastStation) : null,
       noticeText: isNetworkAllowed ? null : i18n.t('general.airplaneModeOn')
     }

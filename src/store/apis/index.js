@@ -25,4 +25,10 @@ api.enhanceEndpoints({ endpoints: Object.fromEntries(endpointOptions) })
 export const sendMutation = (endpointName, argument) => (dispatch) =>
   dispatch(api.endpoints[endpointName].initiate(argument, { track: false })).unwrap()
 
+/** Calls a query endpoint, whatever is cached. Resolves its reply, or rejects with an `ApiError`. */
+export const sendQuery = (endpointName, argument) => (dispatch) =>
+  dispatch(
+    api.endpoints[endpointName].initiate(argument, { subscribe: false, forceRefetch: true })
+  ).unwrap()
+
 export { api }

@@ -1,39 +1,17 @@
 import { advanceTime, createPlayerTestApp } from '../../../test/createPlayerTestApp'
-import { scienceEpisodes, scienceShow } from '../../../test/factories/podcasts'
+import { addCompletedDownload } from '../../../test/factories/completedDownload'
+import { scienceEpisodes } from '../../../test/factories/podcasts'
 import { toggleAirplaneMode } from '../settings'
 import { addToUpNext, selectUpNextEpisodeIds } from '../upNext'
 
 import { pausePlayback, resumePlayback, selectNowPlaying } from '.'
 
-// The part of the downloads domain that the player reads, without accounts and transfers.
-jest.mock('../downloads', () => ({
-  ...jest.requireActual('../downloads'),
-  __esModule: true,
-  default: (state = { completed: {} }, { type, payload }) =>
-    type === 'test/downloadCompleted'
-      ? { completed: { ...state.completed, [payload.episode.id]: payload } }
-      : state,
-  downloadsPersistence: {},
-  startDownloadsListeners() {},
-  selectDownload: (state, id) => state.downloads.completed[id] && { state: 'done' },
-  selectDownloadedEpisode: (state, id) => state.downloads.completed[id],
-  getDownloadedFiles: (id) => async (dispatch, getState) =>
-    getState().downloads.completed[id]
-      ? { audioUri: `file:///${id}.mp3`, artworkUri: `file:///${id}.jpg` }
-      : null
-}))
-
 const [episode, streamedEpisode, otherEpisode] = scienceEpisodes
-const FILE_URI = `file:///${episode.id}.mp3`
-
-const completeDownload = (episode) => ({
-  type: 'test/downloadCompleted',
-  payload: { episode, show: scienceShow }
-})
+const FILE_URI = `file:///downloads/${episode.id}.mp3`
 
 async function createAppWithDownload() {
   const app = await createPlayerTestApp()
-  await app.dispatch(completeDownload(episode))
+  await app.dispatch(addCompletedDownload(episode))
   return app
 }
 
@@ -46,8 +24,8 @@ describe('a downloaded episode', () => {
     await app.playEpisode(episode)
 
     expect(app.audioPlayer.loadedUrl).toBe(FILE_URI)
-    expect(app.audioPlayer.nowPlaying.artworkUri).toBe(`file:///${episode.id}.jpg`)
-    expect(app.select(selectNowPlaying).artworkUrl).toBe(`file:///${episode.id}.jpg`)
+    expect(app.audioPlayer.nowPlaying.artworkUri).toBe(`file:///downloads/${episode.id}.jpg`)
+    expect(app.select(selectNowPlaying).artworkUrl).toBe(`file:///downloads/${episode.id}.jpg`)
   })
 
   it('replaces its own stream at the same position', async () => {
@@ -55,7 +33,7 @@ describe('a downloaded episode', () => {
     await app.playEpisode(episode)
     app.audioPlayer.simulateProgress(432, 2000)
 
-    await app.dispatch(completeDownload(episode))
+    await app.dispatch(addCompletedDownload(episode))
 
     expect(app.audioPlayer.loadedSources.at(-1)).toMatchObject({ url: FILE_URI, positionSec: 432 })
   })
@@ -65,7 +43,7 @@ describe('a downloaded episode', () => {
     await app.playEpisode(episode)
     await app.dispatch(pausePlayback())
 
-    await app.dispatch(completeDownload(episode))
+    await app.dispatch(addCompletedDownload(episode))
     expect(app.getStatus()).toBe('paused')
 
     await app.dispatch(resumePlayback())
@@ -106,7 +84,7 @@ describe('in airplane mode', () => {
 
   it('Up Next advances to the next download and keeps the rest', async () => {
     const app = await createAppWithDownload()
-    await app.dispatch(completeDownload(otherEpisode))
+    await app.dispatch(addCompletedDownload(otherEpisode))
     await app.dispatch(addToUpNext(streamedEpisode.id))
     await app.dispatch(addToUpNext(episode.id))
     await app.dispatch(toggleAirplaneMode())

@@ -1,4 +1,4 @@
-export { playItem } from './actions/playItem'
+export { playAfterLookup, playItem } from './actions/playItem'
 export * from './actions/seekActions'
 export * from './actions/sleepTimerActions'
 export * from './actions/transportActions'

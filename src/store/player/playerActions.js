@@ -20,7 +20,7 @@ import { createAction } from '@reduxjs/toolkit'
  * @property {string | null} [artworkUri] The artwork file of a download.
  */
 
-/** `{ requestId, item }`. The previous item plays on until this one is resolved. */
+/** `{ requestId, item }`, with a null item during a lookup. The previous item plays meanwhile. */
 export const playbackRequested = createAction('player/playbackRequested')
 export const playbackRequestDropped = createAction('player/playbackRequestDropped')
 

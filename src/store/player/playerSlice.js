@@ -84,7 +84,7 @@ const playerSlice = createSlice({
       .addCase(actions.playbackRequested, (state, { payload: { requestId, item } }) => {
         state.pendingRequestId = requestId
         state.isResumePending = false
-        if (state.tuningStationId !== item.id) state.tuningStationId = null
+        if (state.tuningStationId !== item?.id) state.tuningStationId = null
       })
       .addCase(actions.playbackRequestDropped, dropRequest)
       .addCase(actions.mediaSelected, replaceMedia)

@@ -1,3 +1,9 @@
 export { exportPresets, importPresets } from './presetFiles'
-export { movePreset, selectIsPreset, selectPresetStationIds, togglePreset } from './presets'
+export {
+  movePreset,
+  selectIsPreset,
+  selectPresetStationIds,
+  selectPresetStations,
+  togglePreset
+} from './presets'
 export { startPresetsListeners } from './presetsListeners'

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { deleteRecord, saveRecord, saveRecords, selectRecord, selectRecords } from '../records'
+import { selectKnownStationsById } from '../stations'
 import { showNotice } from '../ui'
 
 // The gaps let a move write one record. Rewriting its neighbours would undo their removal on a
@@ -22,6 +23,12 @@ const selectPresets = createSelector(
 
 export const selectPresetStationIds = createSelector(selectPresets, (presets) =>
   presets.map(({ stationId }) => stationId)
+)
+
+/** The presets that can play, in order. */
+export const selectPresetStations = createSelector(
+  [selectPresetStationIds, selectKnownStationsById],
+  (stationIds, stationsById) => stationIds.flatMap((stationId) => stationsById.get(stationId) ?? [])
 )
 
 export const selectIsPreset = (state, stationId) =>
@@ -51,7 +58,7 @@ export const togglePreset = (stationId) => (dispatch, getState) => {
   }
 
   dispatch(deleteRecord('presets', stationId))
-  const undo = { labelKey: 'player.presets.undo', action: saveRecord('presets', preset) }
+  const undo = { labelKey: 'general.undo', action: saveRecord('presets', preset) }
   dispatch(showNotice({ messageKey: 'player.presets.removed', action: undo }))
 }
 

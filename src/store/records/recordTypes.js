@@ -1,5 +1,5 @@
 /** The synced record types, by their list name in the sync API, with the field that identifies one. */
-export const ID_FIELD_BY_RECORD_TYPE = {
+const ID_FIELD_BY_RECORD_TYPE = {
   presets: 'stationId',
   follows: 'showId',
   positions: 'episodeId',

@@ -5,7 +5,7 @@ export {
   default,
   selectCatalogStatus,
   selectKnownStation,
-  selectKnownStationIds,
+  selectKnownStationsById,
   selectLastStationId,
   selectRemovedStation,
   stationsPersistence

@@ -3,9 +3,8 @@ import { z } from 'zod'
 
 import { stationSchema } from '../../catalog'
 import { mediaSelected } from '../player/playerActions'
-import { selectRecords } from '../records'
 
-import { selectCustomStation } from './customStations'
+import { selectCustomStation, selectCustomStations } from './customStations'
 
 const stationsSlice = createSlice({
   name: 'stations',
@@ -55,14 +54,15 @@ export function selectKnownStation(state, stationId) {
   return selectCustomStation(state, stationId) ?? (copy?.isInCatalog ? copy.station : undefined)
 }
 
-/** The ids for which selectKnownStation returns a station. */
-export const selectKnownStationIds = createSelector(
-  [(state) => selectRecords(state, 'customStations'), selectStationCopies],
-  (customStations, copies) =>
-    new Set([
-      ...customStations.map(({ id }) => id),
-      ...Object.keys(copies).filter((id) => copies[id].isInCatalog)
-    ])
+/** A Map of every station that selectKnownStation returns. */
+export const selectKnownStationsById = createSelector(
+  [selectCustomStations, selectStationCopies],
+  (customStations, copies) => {
+    const catalogStations = Object.values(copies)
+      .filter((copy) => copy.isInCatalog)
+      .map((copy) => copy.station)
+    return new Map([...catalogStations, ...customStations].map((station) => [station.id, station]))
+  }
 )
 
 /** The last copy of a station that has left the catalog, which still names its preset. */

@@ -1,6 +1,7 @@
 import { loadBrief, selectBriefDate } from '../brief'
 import { selectDownloadedEpisodes } from '../downloads'
-import { ERROR_KEYS, playItem, resumePlayback } from '../player'
+import { selectRecentItems } from '../history'
+import { ERROR_KEYS, playAfterLookup, playItem, resumePlayback } from '../player'
 import { loadShowEpisodes } from '../podcasts'
 import { selectEpisodePosition } from '../positions'
 import { selectIsNetworkAllowed, selectIsOnline } from '../runtime'
@@ -26,51 +27,52 @@ function describeLoadFailure(state, fallbackKey) {
 const playGenre =
   (genreId) =>
   async (dispatch, getState, { catalog }) => {
+    const stations = catalog.listGroupStations('genre', genreId).slice(0, MAX_GENRE_ATTEMPT_COUNT)
     let outcome = createFailure(ERROR_KEYS.itemMissing)
-    for (const { id } of catalog
-      .listGroupStations('genre', genreId)
-      .slice(0, MAX_GENRE_ATTEMPT_COUNT)) {
+    for (const { id } of stations) {
       outcome = await dispatch(playItem({ type: 'station', id }))
       if (outcome.status !== 'error' || !selectIsOnline(getState())) break
     }
     return outcome
   }
 
-/** The episodes that can play now, newest first. */
-const listPlayableEpisodes = (showId) => async (dispatch, getState) => {
-  const downloadedEpisodes = selectDownloadedEpisodes(getState())
-    .map(({ episode }) => episode)
-    .filter((episode) => episode.showId === showId)
-    .sort((first, second) => Date.parse(second.publishedAt) - Date.parse(first.publishedAt))
-  if (!selectIsOnline(getState())) return downloadedEpisodes
+/** The ids of the episodes that can play now, the newest first. */
+const listPlayableEpisodeIds = (showId) => async (dispatch, getState) => {
+  const downloadedIds = selectDownloadedEpisodes(getState())
+    .filter(({ show }) => show.id === showId)
+    .map(({ episode }) => episode.id)
+  if (!selectIsOnline(getState())) return downloadedIds
 
-  return dispatch(loadShowEpisodes(showId)).then(
-    ({ episodes }) => episodes,
-    () => downloadedEpisodes
+  const listedIds = await dispatch(loadShowEpisodes(showId)).then(
+    ({ episodes }) => episodes.map(({ id }) => id),
+    () => []
   )
+  // Only the first page is listed, and a serial is heard from its oldest episode.
+  const recentIds = selectRecentItems(getState())
+    .filter((item) => item.showId === showId)
+    .map(({ id }) => id)
+  return [...listedIds, ...downloadedIds, ...recentIds]
 }
 
-/** Resumes the unfinished episode that was heard last, and otherwise plays the newest. */
-const playShow = (showId) => async (dispatch, getState) => {
-  const episodes = await dispatch(listPlayableEpisodes(showId))
-  if (episodes.length === 0) return describeLoadFailure(getState(), ERROR_KEYS.episodeUnavailable)
+/** Finds the unfinished episode that was heard last, and otherwise the newest. */
+const lookUpEpisode = (showId) => async (dispatch, getState) => {
+  const episodeIds = await dispatch(listPlayableEpisodeIds(showId))
+  if (episodeIds.length === 0) return describeLoadFailure(getState(), ERROR_KEYS.episodeUnavailable)
 
-  const [unfinishedPosition] = episodes
-    .map(({ id }) => selectEpisodePosition(getState(), id))
+  const [unfinishedPosition] = episodeIds
+    .map((episodeId) => selectEpisodePosition(getState(), episodeId))
     .filter((position) => position && position.positionSec > 0 && !position.completed)
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
 
-  return dispatch(
-    playItem({ type: 'episode', id: unfinishedPosition?.episodeId ?? episodes[0].id })
-  )
+  return { item: { type: 'episode', id: unfinishedPosition?.episodeId ?? episodeIds[0] } }
 }
 
-const playLatestBrief = () => async (dispatch, getState) => {
+const lookUpLatestBrief = () => async (dispatch, getState) => {
   await dispatch(loadBrief())
   const date = selectBriefDate(getState())
   if (!date) return describeLoadFailure(getState(), 'integrations.noBrief')
 
-  return dispatch(playItem({ type: 'brief', id: date }))
+  return { item: { type: 'brief', id: date } }
 }
 
 const playLastItem = () => async (dispatch) =>
@@ -78,8 +80,8 @@ const playLastItem = () => async (dispatch) =>
 
 const THUNK_CREATORS = {
   genre: playGenre,
-  show: playShow,
-  latestBrief: playLatestBrief,
+  show: (showId) => playAfterLookup(lookUpEpisode(showId)),
+  latestBrief: () => playAfterLookup(lookUpLatestBrief()),
   lastItem: playLastItem
 }
 

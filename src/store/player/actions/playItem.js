@@ -51,6 +51,23 @@ export const playItem =
     return status === 'playing' ? PLAYING : dispatch(waitForOutcome())
   }
 
+/**
+ * Plays the item that the thunk `lookUpItem` resolves as `{ item }`, or fails with its `{ errorKey }`.
+ * The lookup counts as a request: the player shows it as loading, and a pause or a newer request
+ * cancels it.
+ */
+export const playAfterLookup = (lookUpItem) => async (dispatch, getState) => {
+  const requestId = nanoid()
+  dispatch(playbackRequested({ requestId, item: null }))
+
+  const { item, errorKey } = await dispatch(lookUpItem)
+  if (selectPlayer(getState()).pendingRequestId !== requestId) return CANCELLED
+  if (item) return dispatch(playItem(item))
+
+  dispatch(playbackRequestDropped())
+  return { status: 'error', errorKey }
+}
+
 /** Resolves `item` and opens it, also when it is already playing. `storyId` applies to a brief. */
 export const requestPlayback =
   (item, options = {}) =>

@@ -1,8 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit'
-
 import { selectBriefStories } from '../../brief'
-import { selectPresetStationIds } from '../../presets'
-import { selectKnownStationIds } from '../../stations'
+import { selectPresetStations } from '../../presets'
 import { selectNowPlaying } from '../nowPlaying'
 import { playbackPaused, tuningMoved } from '../playerActions'
 import { selectCurrentItem, selectIsPlaybackIntended, selectMedia } from '../playerSlice'
@@ -10,18 +7,13 @@ import { selectCurrentItem, selectIsPlaybackIntended, selectMedia } from '../pla
 import { playItem, requestPlayback } from './playItem'
 import { SKIP_BACKWARD_SEC, SKIP_FORWARD_SEC, seekTo, skipBy } from './seekActions'
 
-const selectTunableStationIds = createSelector(
-  [selectPresetStationIds, selectKnownStationIds],
-  (presetIds, knownIds) => presetIds.filter((stationId) => knownIds.has(stationId))
-)
-
 export const pausePlayback = () => playbackPaused({ reason: 'user' })
 
 /** Plays the current item, else the first preset. Resolves its outcome, or null with neither. */
 export const resumePlayback = () => async (dispatch, getState) => {
-  const [stationId] = selectTunableStationIds(getState())
+  const [station] = selectPresetStations(getState())
   const item =
-    selectNowPlaying(getState())?.item ?? (stationId && { type: 'station', id: stationId })
+    selectNowPlaying(getState())?.item ?? (station && { type: 'station', id: station.id })
   return item ? dispatch(playItem(item)) : null
 }
 
@@ -30,7 +22,7 @@ export const togglePlayback = () => (dispatch, getState) =>
 
 /** Moves the tuning wheel by `stepCount` presets, wrapping. Playback starts once it settles. */
 export const stepPreset = (stepCount) => (dispatch, getState) => {
-  const stationIds = selectTunableStationIds(getState())
+  const stationIds = selectPresetStations(getState()).map(({ id }) => id)
   if (stationIds.length === 0 || stepCount === 0) return
 
   const currentIndex = stationIds.indexOf(selectNowPlaying(getState())?.station?.id)

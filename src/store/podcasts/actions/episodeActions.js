@@ -1,7 +1,8 @@
+import { sendQuery } from '../../apis'
 import { getEpisodeDetailsKey } from '../cacheKeys'
 import { episodeDetailsLoaded, selectEpisode, selectShow } from '../podcastsSlice'
 
-import { sendQuery, trackRequest } from './requests'
+import { trackRequest } from './requests'
 
 /** Caches and resolves the server's EpisodeDetails, or rejects with an ApiError. */
 const fetchEpisodeDetails =

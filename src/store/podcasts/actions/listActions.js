@@ -1,4 +1,4 @@
-import { sendMutation } from '../../apis'
+import { sendMutation, sendQuery } from '../../apis'
 import { zAddShowRequest } from '../../apis/generated/schemas'
 import { FACETS_KEY, getEpisodeListKey, getNextPageKey, getShowListKey } from '../cacheKeys'
 import { PAGE_SIZE } from '../planEviction'
@@ -13,7 +13,7 @@ import {
   showsReceived
 } from '../podcastsSlice'
 
-import { sendQuery, trackRequest } from './requests'
+import { trackRequest } from './requests'
 
 /** Never rejects: a failure is recorded under FACETS_KEY. */
 export const refreshFacets = () => (dispatch) =>
