@@ -1,4 +1,4 @@
-import { HttpResponse, delay, http } from 'msw'
+import { HttpResponse, http } from 'msw'
 
 import { zError } from '../../src/store/apis/generated/schemas'
 import { getApiUrl } from '../testConfig'
@@ -6,8 +6,11 @@ import { getApiUrl } from '../testConfig'
 export const sendError = (status, code) =>
   HttpResponse.json(zError.parse({ code, message: code }), { status })
 
+/** Unlike msw's `delay('infinite')`, it leaves no timer that keeps the Jest worker alive. */
+export const withholdReply = () => new Promise(() => {})
+
 const FAILURE_RESOLVERS = {
-  slow: () => delay('infinite'),
+  slow: withholdReply,
   unreachable: () => HttpResponse.error(),
   401: () => sendError(401, 'unauthorized'),
   403: () => sendError(403, 'forbidden'),

@@ -12,6 +12,7 @@ import { selectIsPlaybackIntended, selectNowPlaying } from '../../store/player'
 import { selectPresetStationIds } from '../../store/presets'
 import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
 import { selectCatalogStatus, selectKnownStationsById } from '../../store/stations'
+import { syncNow } from '../../store/sync'
 import { playTarget } from '../../store/targets'
 import { selectVoiceChoice, voiceChoiceClosed } from '../../store/ui'
 import { selectUpNextEpisodeIds } from '../../store/upNext'
@@ -83,7 +84,11 @@ export const startCar =
 
     function handleConnectionChange(isConnected) {
       session = createSession()
-      if (isConnected) dispatch(refreshFollowedShows())
+      if (!isConnected) return
+
+      // The phone stays in the background, so the work of a foreground is done here.
+      dispatch(syncNow())
+      dispatch(refreshFollowedShows())
     }
     handleConnectionChange(carDisplay.isConnected())
     carDisplay.subscribeToConnection(handleConnectionChange)

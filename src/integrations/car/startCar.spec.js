@@ -4,6 +4,7 @@ import {
   waitForResult
 } from '../../../test/createHeadlessApp'
 import { advanceTime } from '../../../test/createPlayerTestApp'
+import { createSignedInApp, signIn } from '../../../test/factories/account'
 import { addCompletedDownload } from '../../../test/factories/completedDownload'
 import {
   buildEpisodes,
@@ -12,6 +13,7 @@ import {
   scienceShow
 } from '../../../test/factories/podcasts'
 import { jazzStation, newsStation, testStations } from '../../../test/factories/stations'
+import { installAccountBackend } from '../../../test/handlers/account'
 import { createFailingBriefHandlers } from '../../../test/handlers/brief'
 import {
   createFailingPodcastHandlers,
@@ -21,6 +23,7 @@ import { mswServer } from '../../../test/mswServer'
 import { selectIsFollowing } from '../../store/follows'
 import { selectIsPreset, togglePreset } from '../../store/presets'
 import { toggleAirplaneMode } from '../../store/settings'
+import { syncNow } from '../../store/sync'
 import { addToUpNext } from '../../store/upNext'
 
 beforeEach(() => {
@@ -189,6 +192,20 @@ describe('podcasts in the car', () => {
 
     expect((await openList(app, 'Podcasts', 'Up Next')).titles).toEqual([scienceEpisodes[1].title])
   })
+})
+
+it("pulls another device's changes when the car connects to the running app", async () => {
+  installAccountBackend()
+  const app = await createHeadlessApp()
+  await signIn(app)
+  const { store: tabletStore } = await createSignedInApp()
+  tabletStore.dispatch(togglePreset(jazzStation.id))
+  await tabletStore.dispatch(syncNow())
+
+  app.device.carDisplay.simulateConnection(true)
+  await advanceTime(100)
+
+  expect(app.select(selectIsPreset, jazzStation.id)).toBe(true)
 })
 
 it('stops reloading two displayed lists that both time out', async () => {

@@ -1,8 +1,9 @@
-import { HttpResponse, delay, http } from 'msw'
+import { HttpResponse, http } from 'msw'
 
 import { createTestApp } from '../../../test/createTestApp'
 import { createSignedInApp } from '../../../test/factories/account'
 import { installAccountBackend } from '../../../test/handlers/account'
+import { withholdReply } from '../../../test/handlers/failures'
 import { mswServer } from '../../../test/mswServer'
 import { getApiUrl } from '../../../test/testConfig'
 import { toggleAirplaneMode } from '../settings'
@@ -30,7 +31,7 @@ it('aborts a request in flight when airplane mode is switched on', async () => {
   const app = await createTestApp()
   handleNonceRequest(() => {
     app.store.dispatch(toggleAirplaneMode())
-    return delay('infinite')
+    return withholdReply()
   })
 
   await expect(requestNonce(app)).rejects.toEqual({ code: 'airplane_mode' })

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
+import { delay } from '../../tools/delay'
 import { selectHasValidSession } from '../account/accountSlice'
 import { deleteRecord, saveRecords, selectPendingCount } from '../records'
 import { appBackgrounded, appForegrounded } from '../runtime'
@@ -21,6 +22,9 @@ export function getRetryDelayMs(failureCount) {
   return delayMs * (0.5 + Math.random() / 2)
 }
 
+// The listener API's own `delay` leaves its timer running after a cancellation, here for minutes.
+const delayListener = ({ pause, signal }, delayMs) => pause(delay(delayMs, signal))
+
 async function pushPendingRecords(action, { dispatch, getState }) {
   if (selectCanSync(getState()) && selectPendingCount(getState()) > 0) await dispatch(syncNow())
 }
@@ -31,7 +35,7 @@ const createThrottledPush = (delayMs, isMatchingType) => ({
     isRecordChange(action) && isMatchingType(action.payload.type) && selectHasValidSession(state),
   async effect(action, listenerApi) {
     listenerApi.unsubscribe()
-    await listenerApi.delay(delayMs)
+    await delayListener(listenerApi, delayMs)
     listenerApi.subscribe()
     await pushPendingRecords(action, listenerApi)
   }
@@ -51,10 +55,11 @@ export function startSyncListeners(startListening) {
 
   startListening({
     matcher: isAnyOf(syncStarted, syncFailed),
-    async effect(action, { cancelActiveListeners, delay, dispatch, getState }) {
+    async effect(action, listenerApi) {
+      const { cancelActiveListeners, dispatch, getState } = listenerApi
       cancelActiveListeners()
       if (syncStarted.match(action)) return
-      await delay(getRetryDelayMs(selectSyncFailureCount(getState())))
+      await delayListener(listenerApi, getRetryDelayMs(selectSyncFailureCount(getState())))
       await dispatch(syncNow())
     }
   })
