@@ -36,7 +36,8 @@ export function EditionHeader({ date, stories, isTextShown, onToggleText }) {
 
   return (
     <HeaderFrame>
-      <View className="shrink">
+      {/* The date takes the spare width, unless the buttons wrap to a line of their own. */}
+      <View className="shrink grow-[1000]">
         <KcText variant="overline" tone="overline">
           {overline}
         </KcText>
@@ -47,7 +48,7 @@ export function EditionHeader({ date, stories, isTextShown, onToggleText }) {
           {summary}
         </KcText>
       </View>
-      <View className="flex-row items-center gap-2">
+      <View className="grow flex-row items-center gap-1">
         <PlayAllButton date={date} />
         <KcIconButton
           icon={isTextShown ? 'text-box' : 'text-box-outline'}
@@ -75,7 +76,7 @@ function PlayAllButton({ date }) {
     <KcButton
       icon={isPlaying ? 'pause' : 'play'}
       title={t(isPlaying ? 'general.pause' : idleTitleKey)}
-      className="min-w-[120px]"
+      className="min-w-[120px] grow"
       onPress={() => dispatch(isPlaying ? pausePlayback() : playItem({ type: 'brief', id: date }))}
     />
   )

@@ -26,39 +26,40 @@ export function StoryRow({ story, isExpanded, onToggleText }) {
 
   return (
     <View>
-      <KcListRow
-        title={headline}
-        // 0 removes the limit.
-        titleLineCount={isExpanded ? 0 : COLLAPSED_LINE_COUNT}
-        subtitle={details}
-        subtitleLineCount={2}
-        aria-label={t('brief.story.row-a11y', { order, headline, details })}
-        aria-expanded={isExpanded}
-        isActive={isCurrent}
-        leading={
-          <KcText
-            variant="numeral"
-            tone={isCurrent ? 'amber' : 'overline'}
-            isOnHardware
-            className="w-5"
-          >
-            {order}
-          </KcText>
-        }
-        trailing={
-          <View className="px-2">
-            <KcPlayButton
-              icon={isPlaying ? 'pause' : 'play'}
-              label={t(`brief.story.${isPlaying ? 'pause' : 'play'}-a11y`, { order })}
-              isActive={isPlaying}
-              onPress={isPlaying ? pauseStory : playStory}
-            />
-          </View>
-        }
-        onPress={handleRowPress}
-      >
+      <View>
+        <KcListRow
+          title={headline}
+          // 0 removes the limit.
+          titleLineCount={isExpanded ? 0 : COLLAPSED_LINE_COUNT}
+          subtitle={details}
+          subtitleLineCount={2}
+          aria-label={t('brief.story.row-a11y', { order, headline, details })}
+          aria-expanded={isExpanded}
+          isActive={isCurrent}
+          leading={
+            <KcText
+              variant="numeral"
+              tone={isCurrent ? 'amber' : 'overline'}
+              isOnHardware
+              className="w-5"
+            >
+              {order}
+            </KcText>
+          }
+          trailing={
+            <View className="px-2">
+              <KcPlayButton
+                icon={isPlaying ? 'pause' : 'play'}
+                label={t(`brief.story.${isPlaying ? 'pause' : 'play'}-a11y`, { order })}
+                isActive={isPlaying}
+                onPress={isPlaying ? pauseStory : playStory}
+              />
+            </View>
+          }
+          onPress={handleRowPress}
+        />
         {isCurrent ? <StoryProgress /> : null}
-      </KcListRow>
+      </View>
       {isExpanded ? <StoryText story={story} /> : null}
     </View>
   )
@@ -67,12 +68,7 @@ export function StoryRow({ story, isExpanded, onToggleText }) {
 function StoryProgress() {
   const ratio = useSelector((state) => selectPositionSec(state) / (selectDurationSec(state) || 1))
 
-  // It lies in the row's padding, so that the rows do not move when playback advances.
-  return (
-    <View className="absolute -bottom-1.5 left-0 right-0">
-      <KcProgressBar ratio={ratio} />
-    </View>
-  )
+  return <KcProgressBar ratio={ratio} className="absolute inset-x-0 bottom-0" />
 }
 
 function StoryText({ story }) {
