@@ -89,6 +89,11 @@ test('a cold start with the switch on makes no request on any screen', async ({
 
   await expect(page.getByText('Airplane mode is on.').last()).toBeVisible()
   expect(requestedUrls).toEqual([])
+
+  // Turning the switch off shows that the recorder sees requests, and that sync and the queue resume.
+  await dispatchAction(page, 'settings', 'toggleAirplaneMode')
+  await expect.poll(() => requestedUrls.join()).toMatch(/\/sync/)
+  await expect.poll(() => requestedUrls.join()).toMatch(/audio\.mp3/)
 })
 
 test('a download keeps its artwork, notes and chapters without the podcast cache', async ({

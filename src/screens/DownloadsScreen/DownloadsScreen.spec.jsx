@@ -11,7 +11,7 @@ const getRow = ({ title }) => screen.getByRole('button', { name: new RegExp(`^${
 const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+  jest.useFakeTimers()
   const { episodes, publisher } = installDownloadServers()
   ;[doneEpisode, runningEpisode, otherRunningEpisode] = episodes
   app = await createDownloadsApp(publisher)

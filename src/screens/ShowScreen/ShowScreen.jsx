@@ -3,14 +3,15 @@ import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
 import { ListScreen } from '../components'
+import { DownloadSheet } from '../components/downloads'
 import { DownloadedEpisodeList } from '../components/podcasts'
 
 import { ShowPage } from './components/ShowPage'
 
 /** Params: `{ showId, isDownloadSheetOpen? }`. */
-export default function ShowScreen({ route }) {
+export default function ShowScreen({ navigation, route }) {
   const { t } = useTranslation()
-  const { showId } = route.params
+  const { showId, isDownloadSheetOpen } = route.params
   const isAirplaneModeOn = useSelector(selectIsAirplaneModeOn)
 
   return (
@@ -20,6 +21,12 @@ export default function ShowScreen({ route }) {
       ) : (
         <ShowPage key={showId} showId={showId} />
       )}
+      {isDownloadSheetOpen ? (
+        <DownloadSheet
+          showId={showId}
+          onDismiss={() => navigation.setParams({ isDownloadSheetOpen: false })}
+        />
+      ) : null}
     </ListScreen>
   )
 }

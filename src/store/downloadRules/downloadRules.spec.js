@@ -26,8 +26,13 @@ import {
 
 let episodes, publisher, app
 
+afterEach(() => jest.useRealTimers())
+
 beforeEach(async () => {
-  ;({ episodes, publisher } = installDownloadServers())
+  jest.useFakeTimers()
+  const servers = installDownloadServers()
+  episodes = servers.episodes
+  publisher = servers.publisher
   app = await createDownloadsApp(publisher)
 })
 
@@ -228,6 +233,7 @@ describe('a rule from another device', () => {
 
   it('waits again after it was changed elsewhere', async () => {
     await answerRule(true)
+    await jest.advanceTimersByTimeAsync(1)
     await saveRule({ count: 5 })
     await app.store.dispatch(syncNow())
 

@@ -59,6 +59,8 @@ export const selectDownloadProgress = (state, episodeId) => state.downloads.prog
 export const selectStoredEpisodeDetails = (state, episodeId) =>
   state.downloads.details[episodeId] ?? selectEpisodeDetails(state, episodeId)
 
+export const selectFreeBytes = (state) => state.downloads.freeBytes
+
 export const selectPlayingDownloadId = (state) => state.downloads.inUse?.episodeId
 
 /** What keeps a download from running: 'airplaneMode', 'offline', 'wifiOnly', or null. */

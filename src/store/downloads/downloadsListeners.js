@@ -6,6 +6,7 @@ import { profileCleared } from '../records'
 import { appStarted, selectIsForeground, selectIsOnline, selectNetworkType } from '../runtime'
 import { showNotice } from '../ui'
 
+import { measureFreeSpace } from './downloadActions'
 import {
   selectDownloadedEpisode,
   selectDownloadedEpisodes,
@@ -98,7 +99,10 @@ export function startDownloadsListeners(startListening) {
         inUse && inUse !== state.downloads.inUse && !selectDownloadedEpisode(state, inUse.episodeId)
       return leavesFiles(action) || Boolean(hasReleasedDeletedFile)
     },
-    effect: (action, { dispatch }) => enqueueCleanup(() => dispatch(removeOrphanFiles()))
+    async effect(action, { dispatch }) {
+      await enqueueCleanup(() => dispatch(removeOrphanFiles()))
+      await dispatch(measureFreeSpace())
+    }
   })
 
   startListening({

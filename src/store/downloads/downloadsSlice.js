@@ -61,6 +61,7 @@ const initialState = {
   details: {},
   // `{ receivedBytes, totalBytes }` by episode id. Kept apart, so that progress changes no Download.
   progress: {},
+  freeBytes: null,
   isReconciled: false,
   // False when the stored records could not be read: their files would then look like orphans.
   areRecordsComplete: true,
@@ -162,6 +163,9 @@ const downloadsSlice = createSlice({
       for (const episodeId of lostArtworkIds)
         updateDownload(state, episodeId, { artworkPath: null })
     },
+    freeSpaceMeasured(state, { payload: freeBytes }) {
+      state.freeBytes = freeBytes
+    },
     downloadsReconciled(state) {
       state.isReconciled = true
     }
@@ -210,6 +214,7 @@ export const {
   downloadsRemoved,
   downloadsRetried,
   filesChecked,
+  freeSpaceMeasured,
   partialFileChanged,
   wifiOnlyChanged
 } = downloadsSlice.actions

@@ -25,8 +25,13 @@ import {
 
 let episodes, episode, publisher, app
 
+afterEach(() => jest.useRealTimers())
+
 beforeEach(async () => {
-  ;({ episodes, publisher } = installDownloadServers())
+  jest.useFakeTimers()
+  const servers = installDownloadServers()
+  episodes = servers.episodes
+  publisher = servers.publisher
   episode = episodes[0]
   app = await createDownloadsApp(publisher)
 })

@@ -22,7 +22,7 @@ const ALL_RETRIES_MS = RETRY_DELAYS_MS.reduce((sum, delayMs) => sum + delayMs)
 let episode, publisher, app
 
 beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+  jest.useFakeTimers()
   const servers = installDownloadServers()
   episode = servers.episodes[0]
   publisher = servers.publisher

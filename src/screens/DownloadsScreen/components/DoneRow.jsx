@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list'
 import { memo, useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
@@ -13,6 +14,7 @@ import { EpisodeRow } from '../../components/podcasts'
 /** A swipe reveals Delete. The row's options menu has the same action, for use without gestures. */
 export const DoneRow = memo(function DoneRow({ download: { episode, show, bytes } }) {
   const swipeableRef = useRef(null)
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [episode.id])
 
   // The list recycles this component for other episodes.
   useLayoutEffect(() => swipeableRef.current?.reset(), [episode.id])
@@ -21,9 +23,11 @@ export const DoneRow = memo(function DoneRow({ download: { episode, show, bytes 
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => <DeleteAction episodeId={episode.id} />}
     >
-      <EpisodeRow episode={episode} show={show} sizeText={formatBytes(bytes)} />
+      <EpisodeRow episode={episode} show={show} sizeText={formatBytes(bytes)} disabled={isSwiped} />
     </Swipeable>
   )
 })

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useRecyclingState } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -12,7 +12,7 @@ export function RuleRow({ entry: { rule, show, status } }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [rule.showId])
   const { showId } = rule
   const isActive = status === 'active'
   const answerRule = (isAccepted) => dispatch(answerDownloadRule({ rule, isAccepted }))

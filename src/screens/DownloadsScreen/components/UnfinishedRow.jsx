@@ -17,7 +17,8 @@ import { EpisodeActionSheet, EpisodeArtwork } from '../../components/podcasts'
 export const UnfinishedRow = memo(function UnfinishedRow({ download: { episode, show, error } }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  // The list can recycle this row for another episode while the menu is open.
+  const [menuEpisodeId, setMenuEpisodeId] = useState(null)
   const status = useDownloadStatus(episode.id)
   const { id, title } = episode
   const hasFailed = status === 'failed'
@@ -49,7 +50,7 @@ export const UnfinishedRow = memo(function UnfinishedRow({ download: { episode, 
             </View>
           )
         }
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => setMenuEpisodeId(id)}
       >
         {status === 'downloading' ? (
           <TransferProgress episodeId={id} />
@@ -57,8 +58,8 @@ export const UnfinishedRow = memo(function UnfinishedRow({ download: { episode, 
           <StatusLine status={status} text={statusText} />
         )}
       </KcListRow>
-      {isMenuOpen ? (
-        <EpisodeActionSheet episodeId={id} onDismiss={() => setIsMenuOpen(false)} />
+      {menuEpisodeId ? (
+        <EpisodeActionSheet episodeId={menuEpisodeId} onDismiss={() => setMenuEpisodeId(null)} />
       ) : null}
     </>
   )
@@ -68,10 +69,8 @@ function StatusLine({ status, text }) {
   const tone = status === 'failed' ? 'danger' : 'secondary'
 
   return (
-    <View className="mt-0.5 flex-row items-start gap-1.5">
-      <View className="pt-0.5">
-        <KcIcon name={DOWNLOAD_STATUS_ICONS[status]} size={16} color={colors[tone]} />
-      </View>
+    <View className="mt-0.5 flex-row items-center gap-1.5">
+      <KcIcon name={DOWNLOAD_STATUS_ICONS[status]} size={16} color={colors[tone]} />
       <KcText variant="caption" tone={tone} className="shrink">
         {text}
       </KcText>
@@ -92,9 +91,12 @@ function TransferProgress({ episodeId }) {
     : t(`downloads.status.${progress ? 'downloading' : 'starting'}`)
 
   return (
-    <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2">
-      <KcProgressBar ratio={totalBytes ? receivedBytes / totalBytes : 0} className="w-[72px]" />
-      <KcText variant="caption" tone="secondary">
+    <View className="mt-0.5 flex-row items-center gap-2">
+      <KcProgressBar
+        ratio={totalBytes ? receivedBytes / totalBytes : 0}
+        className="w-[72px] shrink"
+      />
+      <KcText variant="caption" tone="secondary" className="max-w-[85%]">
         {text}
       </KcText>
     </View>

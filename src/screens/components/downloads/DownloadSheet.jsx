@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
-import { RULE_COUNTS, saveDownloadRule, stopDownloadRule } from '../../../store/downloadRules'
-import { getEpisodeListKey, selectEpisode, selectList } from '../../../store/podcasts'
+import { selectIsSignedIn } from '../../../store/account'
+import {
+  RULE_COUNTS,
+  saveDownloadRule,
+  selectRuleEntry,
+  stopDownloadRule
+} from '../../../store/downloadRules'
+import { getEpisodeListKey, selectEpisode, selectList, selectShow } from '../../../store/podcasts'
 import { KcButton, KcPianoKey, KcPianoKeyRow, KcSheet, KcSwitchRow, KcText } from '../../../ui'
 
 import { DownloadEstimate } from './DownloadEstimate'
@@ -21,8 +27,17 @@ function selectLatestEpisodes(state, showId) {
     .flatMap((id) => selectEpisode(state, id) ?? [])
 }
 
+/** Appears once the show has loaded, and never for a guest. */
+export function DownloadSheet({ showId, onDismiss }) {
+  const isSignedIn = useSelector(selectIsSignedIn)
+  const show = useSelector((state) => selectShow(state, showId))
+  const rule = useSelector((state) => selectRuleEntry(state, showId)?.rule)
+
+  return isSignedIn && show ? <RuleForm show={show} rule={rule} onDismiss={onDismiss} /> : null
+}
+
 /** `rule` is the show's keepUpdated rule, if it has one. */
-export function DownloadSheet({ show, rule, onDismiss }) {
+function RuleForm({ show, rule, onDismiss }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const episodes = useSelector((state) => selectLatestEpisodes(state, show.id), shallowEqual)

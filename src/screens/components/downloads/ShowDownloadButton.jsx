@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -6,17 +6,14 @@ import { requestSignIn, selectIsSignedIn } from '../../../store/account'
 import { selectRuleEntry } from '../../../store/downloadRules'
 import { KcButton } from '../../../ui'
 
-import { DownloadSheet } from './DownloadSheet'
-
-/** For the Show page. The sheet's state is a route param, so that sign-in can return to it. */
+/** Opens the Show screen's Download sheet through a route param, so that sign-in can return to it. */
 export function ShowDownloadButton({ show, className }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const { isDownloadSheetOpen } = useRoute().params
   const isSignedIn = useSelector(selectIsSignedIn)
   const entry = useSelector((state) => selectRuleEntry(state, show.id))
-  const isKeptUpdated = entry?.status === 'active'
+  const keptCount = entry?.status === 'active' ? entry.rule.count : null
 
   function openSheet() {
     const params = { showId: show.id, isDownloadSheetOpen: true }
@@ -25,25 +22,14 @@ export function ShowDownloadButton({ show, className }) {
   }
 
   return (
-    <>
-      <KcButton
-        variant="secondary"
-        icon={isKeptUpdated ? 'autorenew' : 'tray-arrow-down'}
-        title={
-          isKeptUpdated
-            ? t('downloads.rules.keeping', { count: entry.rule.count })
-            : t('downloads.download')
-        }
-        className={className}
-        onPress={openSheet}
-      />
-      {isDownloadSheetOpen && isSignedIn ? (
-        <DownloadSheet
-          show={show}
-          rule={entry?.rule}
-          onDismiss={() => navigation.setParams({ isDownloadSheetOpen: false })}
-        />
-      ) : null}
-    </>
+    <KcButton
+      variant="secondary"
+      icon={keptCount ? 'autorenew' : 'tray-arrow-down'}
+      title={
+        keptCount ? t('downloads.rules.keeping', { count: keptCount }) : t('downloads.download')
+      }
+      className={className}
+      onPress={openSheet}
+    />
   )
 }

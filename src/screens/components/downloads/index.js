@@ -1,4 +1,5 @@
 export * from './AirplaneBanner'
+export * from './DownloadSheet'
 export * from './DownloadStatus'
 export * from './EpisodeDownloadButton'
 export * from './NoDownloads'

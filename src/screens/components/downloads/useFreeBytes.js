@@ -1,18 +1,15 @@
-import { useEffect, useState } from 'react'
-import { useSelector } from 'react-redux'
+import { useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
 
-import { selectDownloadedBytes } from '../../../store/downloads'
-import { useDevice } from '../AppContext'
+import { measureFreeSpace, selectFreeBytes } from '../../../store/downloads'
 
 /** The device's free space, or null while it is unknown. */
 export function useFreeBytes() {
-  const { fileSystem } = useDevice()
-  const downloadedBytes = useSelector(selectDownloadedBytes)
-  const [freeBytes, setFreeBytes] = useState(null)
+  const dispatch = useDispatch()
 
   useEffect(() => {
-    fileSystem.getFreeBytes().then(setFreeBytes, () => setFreeBytes(null))
-  }, [fileSystem, downloadedBytes])
+    dispatch(measureFreeSpace())
+  }, [dispatch])
 
-  return freeBytes
+  return useSelector(selectFreeBytes)
 }

@@ -20,7 +20,7 @@ const ARTWORK_SIZE = 56
  * Opens the episode's page. With `show`, as in a list of several shows, it has artwork too.
  * `sizeText` replaces the download icon, in a list where every episode is downloaded.
  */
-export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText }) {
+export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText, disabled }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
@@ -49,6 +49,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText }) 
         title={title}
         titleLineCount={3}
         aria-label={labelParts.filter(Boolean).join(', ')}
+        disabled={disabled}
         isActive={isCurrent}
         isDimmed={progress.isPlayed}
         leading={show ? <EpisodeArtwork episode={episode} show={show} size={ARTWORK_SIZE} /> : null}
