@@ -42,6 +42,10 @@ linters:
           deny:
             - pkg: kilocycle.app/server/internal/database/databasetest
               desc: The binary contains no test code.
+            - pkg: kilocycle.app/server/internal/feed/feedtest
+              desc: The binary contains no test code.
+            - pkg: kilocycle.app/server/internal/propertytest
+              desc: The binary contains no test code.
             - pkg: kilocycle.app/server/internal/identity/identitytest
               desc: The binary contains no test code.
             - pkg: kilocycle.app/server/internal/mailer/mailertest

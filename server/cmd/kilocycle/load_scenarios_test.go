@@ -47,6 +47,8 @@ func buildScenarios(r *replica) []scenario {
 		buildFixedScenario("GET brief today", call{route: "GET /brief/today"}),
 		buildFixedScenario("GET brief by date", call{route: "GET /brief/" + time.Now().UTC().Format(time.DateOnly)}),
 		buildFixedScenario("GET story audio", call{route: "GET /brief/stories/story-1/audio.mp3"}),
+		buildFixedScenario("GET website home", call{route: "GET /"}),
+		buildFixedScenario("GET website editions", call{route: "GET /editions"}),
 		buildFixedScenario("GET station page", call{route: "GET /station/jazz"}),
 		buildFixedScenario("GET style sheet", call{route: "GET /static/receiver.css"}),
 		buildFixedScenario("GET association file", call{route: "GET /.well-known/apple-app-site-association"}),
