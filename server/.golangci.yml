@@ -59,7 +59,7 @@ linters:
       - path: _test\.go
         linters: [contextcheck, gosec]
       # Handlers take their context from fiber.Ctx, which contextcheck does not recognize.
-      - text: NewApp->
+      - text: (NewApp|RegisterRoutes)->
         linters: [contextcheck]
 formatters:
   enable: [gofmt, goimports]

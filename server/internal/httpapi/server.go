@@ -84,7 +84,7 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 	})
 	useCommonMiddleware(app, config, services.Logger)
 	apiHandlers := newHandlers(services)
-	apiHandlers.briefHandlers.registerRoutes(app)
+	apiHandlers.registerRoutes(app)
 	apigen.RegisterHandlersWithOptions(app, apigen.NewStrictHandler(apiHandlers, nil), apigen.FiberServerOptions{
 		HandlerMiddlewares: []apigen.HandlerMiddlewareFunc{
 			operations.applyTimeout,
