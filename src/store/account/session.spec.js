@@ -92,6 +92,18 @@ describe('an expired session', () => {
     expect(backend.getDatabase(OTHER_EMAIL).listRecords('presets')).toEqual([])
   })
 
+  it('uploads nothing to another account whose sign-in could not be stored', async () => {
+    await app.store.dispatch(flushStorage())
+    const { storage } = app.device
+    storage.setMany = storage.removeMany = () => Promise.reject(new Error('Disk full'))
+    await signIn(app, OTHER_EMAIL)
+
+    app = await app.restart()
+    await app.store.dispatch(syncNow())
+
+    expect(backend.getDatabase(OTHER_EMAIL).listRecords('presets')).toEqual([])
+  })
+
   it("does not offer its Undo to another account's listener", async () => {
     app.store.dispatch(togglePreset('jazz'))
 

@@ -12,8 +12,15 @@ import {
   signedIn
 } from '../accountSlice'
 
-const SESSION_TOKEN_KEY = 'sessionToken'
 const REFUSED_SESSION_CODES = ['session_expired', 'unauthorized']
+
+// The keychain and storage are not written together. With one key for all accounts, a failed write
+// would pair the stored records of one account with the token of the next.
+const getTokenKey = (userId) => `sessionToken:${userId}`
+
+// A token that stays behind is never read, because its account is no longer stored.
+const removeToken = ({ secureStorage }, userId) =>
+  secureStorage.removeItem(getTokenKey(userId)).catch(() => {})
 
 /** Reads the token from the keychain. Without one, the listener is asked to sign in again. */
 export const restoreSession =
@@ -22,7 +29,7 @@ export const restoreSession =
     const account = selectAccount(getState())
     if (!account) return
     dispatch(recordsClaimed({ userId: account.userId }))
-    const token = await device.secureStorage.getItem(SESSION_TOKEN_KEY).catch(() => null)
+    const token = await device.secureStorage.getItem(getTokenKey(account.userId)).catch(() => null)
     if (selectAccount(getState()) === account) dispatch(sessionRestored(token))
   }
 
@@ -35,26 +42,25 @@ export const openSession =
     const receivedAtMs = Date.now()
     const { userId } = session.account
 
-    await device.secureStorage.setItem(SESSION_TOKEN_KEY, session.sessionToken)
+    await device.secureStorage.setItem(getTokenKey(userId), session.sessionToken)
 
     const previousUserId = selectAccount(getState())?.userId ?? selectReplica(getState()).ownerId
-    if (previousUserId !== null && previousUserId !== userId) dispatch(profileCleared())
+    const isOtherAccount = previousUserId !== null && previousUserId !== userId
+    if (isOtherAccount) dispatch(profileCleared())
     dispatch(serverTimeReceived({ serverTime: session.serverTime, sentAtMs, receivedAtMs }))
     dispatch(recordsClaimed({ userId }))
     dispatch(signedIn(session))
     await dispatch(flushStorage())
+    if (isOtherAccount) await removeToken(device, previousUserId)
   }
 
 /** Returns the device to an empty guest profile. */
 export const closeSession =
   () =>
   async (dispatch, getState, { device }) => {
+    const account = selectAccount(getState())
     dispatch(profileCleared())
-    await Promise.all([
-      dispatch(flushStorage()),
-      // A token that stays behind is never read, because no account is stored with it.
-      device.secureStorage.removeItem(SESSION_TOKEN_KEY).catch(() => {})
-    ])
+    await Promise.all([dispatch(flushStorage()), account && removeToken(device, account.userId)])
   }
 
 /** Replaces the token once the server's `renewAfter` has passed. A failure waits for the next call. */
@@ -69,7 +75,10 @@ export const renewSessionIfDue =
     try {
       const session = await dispatch(sendMutation('renewSession'))
       if (!isSameSession()) return
-      await device.secureStorage.setItem(SESSION_TOKEN_KEY, session.sessionToken)
+      await device.secureStorage.setItem(
+        getTokenKey(selectAccount(state).userId),
+        session.sessionToken
+      )
       if (isSameSession()) dispatch(sessionRenewed(session))
     } catch {
       // The current token stays valid.
