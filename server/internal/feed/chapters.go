@@ -23,27 +23,30 @@ type Chapter struct {
 	Title    string  `json:"title"`
 }
 
-type chapterFile struct {
-	Chapters []struct {
-		// json.Number also accepts the quoted numbers that some hosts write.
-		StartTime json.Number `json:"startTime"`
-		Title     string      `json:"title"`
-		// IsListed is false for a marker that only changes the artwork.
-		IsListed *bool `json:"toc"`
-	} `json:"chapters"`
+type chapterFileEntry struct {
+	// StartTime should be a number of seconds. Some hosts quote it, or write a clock time.
+	StartTime json.RawMessage `json:"startTime"`
+	Title     string          `json:"title"`
+	// IsListed is false for a marker that only changes the artwork.
+	IsListed bool `json:"toc"`
 }
 
-// ParseChapterFile reads the JSON chapter format of Podcasting 2.0.
+// ParseChapterFile reads the JSON chapter format of Podcasting 2.0. It skips the entries that are malformed.
 func ParseChapterFile(body []byte) ([]Chapter, error) {
-	var file chapterFile
+	var file struct {
+		Chapters []json.RawMessage `json:"chapters"`
+	}
 	if err := json.Unmarshal(decodeByteOrderMark(body), &file); err != nil {
 		return nil, fmt.Errorf("parse chapter file: %w", err)
 	}
 
 	var chapters []Chapter
-	for _, entry := range file.Chapters {
-		startSec, err := entry.StartTime.Float64()
-		if err == nil && (entry.IsListed == nil || *entry.IsListed) {
+	for _, rawEntry := range file.Chapters {
+		entry := chapterFileEntry{IsListed: true}
+		if json.Unmarshal(rawEntry, &entry) != nil || !entry.IsListed {
+			continue
+		}
+		if startSec, isValid := parseClockTime(strings.Trim(string(entry.StartTime), `" `)); isValid {
 			chapters = append(chapters, Chapter{StartSec: startSec, Title: entry.Title})
 		}
 	}
@@ -65,7 +68,7 @@ func normalizeChapters(chapters []Chapter) []Chapter {
 	var validChapters []Chapter
 	for _, chapter := range chapters {
 		chapter.Title = richtext.CleanLine(chapter.Title, maxTitleLength)
-		if chapter.Title != "" && chapter.StartSec >= 0 && chapter.StartSec <= maxDurationSec {
+		if chapter.Title != "" && chapter.StartSec <= maxDurationSec {
 			validChapters = append(validChapters, chapter)
 		}
 	}

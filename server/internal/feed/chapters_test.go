@@ -41,6 +41,19 @@ func TestParseChapterFileKeepsTheListedChapters(t *testing.T) {
 	assertEqual(t, []feed.Chapter{{StartSec: 0, Title: "Intro"}, {StartSec: 90.5, Title: "Q&A"}}, chapters)
 }
 
+func TestParseChapterFileSkipsOnlyTheMalformedEntries(t *testing.T) {
+	chapters, err := feed.ParseChapterFile([]byte(`{"chapters": [
+		{"startTime": "", "title": "No start"},
+		{"startTime": 5, "title": ["List"]},
+		{"startTime": "00:01:30", "title": "Clock time"}
+	]}`))
+	if err != nil {
+		t.Fatal(err)
+	}
+
+	assertEqual(t, []feed.Chapter{{StartSec: 90, Title: "Clock time"}}, chapters)
+}
+
 func FuzzParseChapterFile(f *testing.F) {
 	f.Add([]byte(`{"chapters": [{"startTime": 1e3, "title": "One"}, {"startTime": "2", "title": "Two"}]}`))
 

@@ -6,21 +6,38 @@ import (
 	"strconv"
 	"strings"
 	"time"
+
+	"github.com/mmcdole/gofeed"
 )
 
 // A date before this year is a placeholder, such as the year 1 that an unset date prints as.
 const minYear = 1900
 
 var (
-	dayMonthYearPattern = regexp.MustCompile(`\b(\d{1,2})(?:st|nd|rd|th|\.)?[\s-]+(\pL{3,})\.?,?[\s-]+(\d{4}|\d{2})\b`)
-	monthDayYearPattern = regexp.MustCompile(`(\pL{3,})\.?\s+(\d{1,2})(?:st|nd|rd|th)?,?\s+(\d{4})\b`)
-	timeOfDayPattern    = regexp.MustCompile(`(\d+):(\d+)(?::(\d+)(?:\.\d+)?)?\s*(?:([ap]m)\b)?\s*([a-z]*)\s*(?:([+-])(\d\d?):?(\d\d)?)?`)
+	dayMonthYearPattern = regexp.MustCompile(
+		`\b(?P<day>\d{1,2})(?:st|nd|rd|th|\.| de)?[\s-]+(?P<month>\pL{3,}|\d{1,2}月)(?:\.?,?| de)[\s-]+(?P<year>\d{4}|\d{2})\b`,
+	)
+	monthDayYearPattern = regexp.MustCompile(`(?P<month>\pL{3,})\.?\s+(?P<day>\d{1,2})(?:st|nd|rd|th)?,?\s+(?P<year>\d{4})\b`)
+	yearMonthDayPattern = regexp.MustCompile(`\b(?P<year>\d{4})[-/.](?P<month>\d{1,2})[-/.](?P<day>\d{1,2})`)
+	timeOfDayPattern    = regexp.MustCompile(
+		`(\d+):(\d+)(?::(\d+)(?:\.\d+)?)?\s*(?:([ap])\.?m\b\.?)?\s*([a-z]*)\s*(?:([+-])(\d\d?)(?::?(\d\d))?\b)?`,
+	)
 
-	// English, German, Dutch, French, Spanish, Portuguese and Italian. No prefix begins another month's name.
+	// English, German, Dutch, Scandinavian, French, Spanish, Portuguese, Italian and Russian.
+	// No prefix begins another month's name.
 	monthPrefixes = [12][]string{
-		{"jan", "ene", "gen"}, {"feb", "fév", "fev"}, {"mar", "mär", "mrz", "maa", "mrt"}, {"apr", "avr", "abr"},
-		{"may", "mai", "mei", "mag"}, {"jun", "juin", "giu"}, {"jul", "juil", "lug"}, {"aug", "aoû", "aou", "ago"},
-		{"sep", "set"}, {"oct", "okt", "out", "ott"}, {"nov"}, {"dec", "dez", "déc", "dic"},
+		{"jan", "ene", "gen", "янв"},
+		{"feb", "fév", "fev", "фев"},
+		{"mar", "mär", "mrz", "maa", "mrt", "мар"},
+		{"apr", "avr", "abr", "апр"},
+		{"may", "mai", "maj", "mei", "mag", "май", "мая"},
+		{"jun", "juin", "giu", "июн"},
+		{"jul", "juil", "lug", "июл"},
+		{"aug", "aoû", "aou", "ago", "авг"},
+		{"sep", "set", "сен"},
+		{"oct", "okt", "out", "ott", "окт"},
+		{"nov", "ноя"},
+		{"dec", "des", "dez", "déc", "dic", "дек"},
 	}
 
 	// An ambiguous abbreviation has the reading that is most common in feeds: CST is Chicago, IST is India.
@@ -33,44 +50,46 @@ var (
 	}
 )
 
-// parseDate returns the zero time for an unreadable date. gofeed's result serves for the numeric formats.
-// Dates with a month name are read here, because gofeed takes most zone names for UTC and fails on misspellings.
-func parseDate(text string, gofeedDate *time.Time) time.Time {
+// parsePublicationTime returns the zero time for an unreadable date. Dates with a month name are read here,
+// because gofeed takes most zone names for UTC and fails on misspellings. Its result serves for the numeric formats.
+func parsePublicationTime(entry *gofeed.Item) time.Time {
 	// Fields also splits on no-break spaces, which \s does not match.
-	date, isValid := parseNamedMonthDate(strings.Join(strings.Fields(strings.ToLower(text)), " "))
-	if !isValid && gofeedDate != nil {
-		date = *gofeedDate
-	}
+	text := strings.Join(strings.Fields(strings.ToLower(cmp.Or(entry.Published, entry.Updated))), " ")
+	gofeedDate := *cmp.Or(entry.PublishedParsed, entry.UpdatedParsed, &time.Time{})
+
+	date := cmp.Or(parseDate(text, dayMonthYearPattern), parseDate(text, monthDayYearPattern), gofeedDate, parseDate(text, yearMonthDayPattern))
 	if date.Year() < minYear {
 		return time.Time{}
 	}
 	return date.UTC().Truncate(time.Second)
 }
 
-// parseNamedMonthDate ignores the weekday, which publishers often get wrong or translate.
-func parseNamedMonthDate(text string) (time.Time, bool) {
-	var dayText, monthText, yearText, remainder string
-	if match := dayMonthYearPattern.FindStringSubmatch(text); match != nil {
-		dayText, monthText, yearText = match[1], match[2], match[3]
-		_, remainder, _ = strings.Cut(text, match[0])
-	} else if match := monthDayYearPattern.FindStringSubmatch(text); match != nil {
-		monthText, dayText, yearText = match[1], match[2], match[3]
-		_, remainder, _ = strings.Cut(text, match[0])
+// parseDate reads the date that pattern finds in text, and the time after it, or returns the zero time.
+// It ignores the weekday, which publishers often get wrong or translate.
+func parseDate(text string, pattern *regexp.Regexp) time.Time {
+	match := pattern.FindStringSubmatch(text)
+	if match == nil {
+		return time.Time{}
 	}
+	dayText, monthText, yearText := match[pattern.SubexpIndex("day")], match[pattern.SubexpIndex("month")], match[pattern.SubexpIndex("year")]
 
 	yearLayout := "2006"
 	if len(yearText) == 2 {
 		yearLayout = "06"
 	}
-	midnight, err := time.Parse("2 1 "+yearLayout, dayText+" "+strconv.Itoa(findMonth(monthText))+" "+yearText)
+	midnight, err := time.Parse("2 1 "+yearLayout, dayText+" "+strconv.Itoa(parseMonth(monthText))+" "+yearText)
 	if err != nil {
-		return time.Time{}, false
+		return time.Time{}
 	}
-	return midnight.Add(parseUTCTimeOfDay(remainder)), true
+	_, remainder, _ := strings.Cut(text, match[0])
+	return midnight.Add(parseUTCTimeOfDay(remainder))
 }
 
-// findMonth returns 1 to 12, or 0 for an unknown name.
-func findMonth(name string) int {
+// parseMonth returns the number of a month, or 0 for an unknown name. Japanese and Chinese write March as "3月".
+func parseMonth(name string) int {
+	if month, err := strconv.Atoi(strings.TrimSuffix(name, "月")); err == nil {
+		return month
+	}
 	for index, prefixes := range monthPrefixes {
 		for _, prefix := range prefixes {
 			if strings.HasPrefix(name, prefix) {
@@ -98,9 +117,9 @@ func parseUTCTimeOfDay(text string) time.Duration {
 		second = 0
 	}
 	switch meridiem {
-	case "am":
+	case "a":
 		hour %= 12
-	case "pm":
+	case "p":
 		hour = hour%12 + 12
 	}
 

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -18,6 +17,9 @@ import (
 // MaxBytes is the largest feed that is read.
 const MaxBytes = 64 << 20
 
+// AcceptHeader is the Accept header of a request for a feed.
+const AcceptHeader = "application/rss+xml, application/atom+xml, application/xml;q=0.9, text/xml;q=0.9, */*;q=0.8"
+
 const (
 	maxItemCount    = 20_000
 	maxElementCount = 1_000_000
@@ -25,8 +27,7 @@ const (
 	// A document with fewer tags is cheap to parse whatever its structure.
 	maxUncheckedTagCount = 400_000
 	// Several times what the largest feed needs. Text split by many child elements costs gofeed quadratic time.
-	parseTimeout   = 30 * time.Second
-	detectionBytes = 4096
+	parseTimeout = 30 * time.Second
 )
 
 // Errors that Parse wraps.
@@ -36,21 +37,15 @@ var (
 	ErrTooLarge  = errors.New("feed is too large")
 )
 
-var (
-	htmlPattern = regexp.MustCompile(`(?i)<(?:!doctype\s+html|html|meta|script)[\s>]`)
-	// References to the control characters that XML forbids. Text pasted from a word processor brings them in.
-	controlReferencePattern = regexp.MustCompile(`&#(?:0*(?:[0-8]|1[124-9]|2[0-9]|3[01])|x0*(?:[0-8bcefBCEF]|1[[:xdigit:]]));`)
-)
-
 func parseDocument(body []byte) (*gofeed.Feed, error) {
 	if len(body) > MaxBytes {
 		return nil, fmt.Errorf("%w: MaxBytes=%d", ErrTooLarge, MaxBytes)
 	}
-	body = decodeByteOrderMark(body)
-	if err := checkType(body); err != nil {
+	body, err := replaceProlog(decodeByteOrderMark(body))
+	if err != nil {
 		return nil, err
 	}
-	body = controlReferencePattern.ReplaceAll(body, []byte(" "))
+	body = repairReferences(body)
 	if err := checkStructure(body); err != nil {
 		return nil, err
 	}
@@ -79,19 +74,6 @@ func (r deadlineReader) Read(buffer []byte) (int, error) {
 		return 0, fmt.Errorf("%w: parseTimeout=%s elapsed", ErrTooLarge, parseTimeout)
 	}
 	return r.reader.Read(buffer)
-}
-
-func checkType(body []byte) error {
-	prefix := body[:min(len(body), detectionBytes)]
-	feedType := gofeed.DetectFeedType(bytes.NewReader(prefix))
-	switch {
-	case feedType == gofeed.FeedTypeRSS || feedType == gofeed.FeedTypeAtom:
-		return nil
-	case htmlPattern.Match(prefix):
-		return ErrWebPage
-	default:
-		return fmt.Errorf("%w: no <rss> or <feed> root element in byte_count=%d", ErrMalformed, len(body))
-	}
 }
 
 // checkStructure refuses a document that would exhaust the memory or the stack of gofeed, which builds the whole

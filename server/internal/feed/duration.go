@@ -1,6 +1,7 @@
 package feed
 
 import (
+	"cmp"
 	"math"
 	"regexp"
 	"strconv"
@@ -13,13 +14,15 @@ const maxDurationSec = 100 * 60 * 60
 
 var (
 	clockTimePattern = regexp.MustCompile(`^\d+(?::\d+){0,2}(?:\.\d+)?$`)
-	unitPattern      = regexp.MustCompile(`\s*([hms])[a-z]*\.?,?\s*`)
+	// A clock time at the start of a text, before a unit or a fraction.
+	leadingClockTimePattern = regexp.MustCompile(`^\d+(?::\d+)+`)
+	unitPattern             = regexp.MustCompile(`([hms])[a-z]*\.?,?`)
 )
 
-// parseDurationSec reads "3723", "62:03", "1:02:03" and "1 hr 2 min". It returns 0 for anything else.
+// parseDurationSec reads "3723", "62:03", "1:02:03", "1 hr 2 min" and "PT1H2M". It returns 0 for anything else.
 func parseDurationSec(text string) int {
-	text = strings.ToLower(strings.TrimSpace(text))
-	seconds, isValid := parseClockTime(text)
+	text = strings.TrimPrefix(strings.Join(strings.Fields(strings.ToLower(text)), ""), "pt")
+	seconds, isValid := parseClockTime(cmp.Or(leadingClockTimePattern.FindString(text), text))
 	if !isValid {
 		duration, _ := time.ParseDuration(unitPattern.ReplaceAllString(text, "$1"))
 		seconds = duration.Seconds()

@@ -12,10 +12,7 @@ import (
 	"kilocycle.app/server/internal/richtext"
 )
 
-const (
-	maxTitleLength       = 300
-	maxDescriptionLength = 2000
-)
+const maxDescriptionLength = 2000
 
 // Feed is a show and its audio items. Its text is free of markup, and its URLs are absolute http or https URLs or empty.
 type Feed struct {
@@ -87,10 +84,10 @@ func convertChannel(document *gofeed.Feed, baseURL *url.URL) Feed {
 
 	publisher := richtext.CleanLine(cmp.Or(iTunes.Author, owner.Name, author.Name), maxTitleLength)
 	return Feed{
-		Title:       cmp.Or(richtext.CleanLine(document.Title, maxTitleLength), publisher, "Untitled show"),
+		Title:       cmp.Or(cleanTitle(document.Title), publisher, "Untitled show"),
 		Publisher:   publisher,
 		Category:    findCategory(iTunes.Categories, document.Categories),
-		Description: richtext.ExtractText(cmp.Or(document.Description, iTunes.Subtitle), maxDescriptionLength),
+		Description: richtext.ExtractText(findSourceWithText(document.Description, iTunes.Summary, iTunes.Subtitle), maxDescriptionLength),
 		// The iTunes image comes first because RSS limits its own <image> to 144 pixels.
 		ArtworkURL: cmp.Or(ResolveURL(iTunes.Image, baseURL), ResolveURL(image.URL, baseURL)),
 		WebsiteURL: ResolveURL(document.Link, baseURL),

@@ -96,16 +96,52 @@ func TestParseHonorsTheEncoding(t *testing.T) {
 
 func TestParseToleratesCommonSyntaxErrors(t *testing.T) {
 	expectedByTitleXML := map[string]string{
-		"Fish & chips":     "Fish & chips",
-		"Caf&eacute;":      "Café",
-		"Line&#11;break":   "Line break",
-		"Control\x08 byte": "Control byte",
+		"Fish & chips":             "Fish & chips",
+		"Caf&eacute;":              "Café",
+		"Line&#11;break":           "Line break",
+		"Control\x08 byte":         "Control byte",
+		"Decimal &#55357;&#56832;": "Decimal 😀",
+		"Hex &#xD83D;&#xde00;":     "Hex 😀",
 	}
 	for titleXML, expected := range expectedByTitleXML {
 		t.Run(expected, func(t *testing.T) {
 			assertEqual(t, expected, parseFeed(t, "\n<rss><channel><title>"+titleXML+"</title></channel></rss>").Title)
 		})
 	}
+}
+
+func TestParseSkipsWhatPrecedesTheRootElement(t *testing.T) {
+	prologByName := map[string]string{
+		"PHP warning":        "<br />\n<b>Warning</b>: Undefined key in <b>feed.php</b><br />\n" + `<?xml version="1.0"?>`,
+		"text":               "Notice: cache miss\n",
+		"long comment":       "<!-- Open this <rss> file in a podcast app. " + strings.Repeat("-x", 5000) + " -->",
+		"many blank lines":   strings.Repeat("\r\n", 5000),
+		"XML 1.1":            `<?xml version="1.1" encoding="UTF-8"?>`,
+		".NET string writer": `<?xml version="1.0" encoding="utf-16"?>`,
+	}
+	for name, prolog := range prologByName {
+		t.Run(name, func(t *testing.T) {
+			assertEqual(t, "Café", parseFeed(t, prolog+feedtest.Document{Title: "Café"}.String()).Title)
+		})
+	}
+}
+
+func TestParseHonorsAnEncodingDeclaredAfterAWarning(t *testing.T) {
+	document := "Warning\n<?xml version='1.0' encoding='ISO-8859-1'?><rss><channel><title>Caf\xe9</title></channel></rss>"
+
+	assertEqual(t, "Café", parseFeed(t, document).Title)
+}
+
+func TestParseReadsALinkWithoutASchemeAsAHost(t *testing.T) {
+	document := feedtest.Document{ExtraXML: "<link>www.show.example</link>"}
+
+	assertEqual(t, "https://www.show.example", parseFeed(t, document.String()).WebsiteURL)
+}
+
+func TestParseAcceptsTheLargestItemCount(t *testing.T) {
+	document := "<rss><channel>" + strings.Repeat(`<item><enclosure url="1.mp3"/></item>`, 20_000) + "</channel></rss>"
+
+	assertEqual(t, 20_000, len(parseFeed(t, document).Items))
 }
 
 func TestParseNamesTheFault(t *testing.T) {
@@ -115,6 +151,7 @@ func TestParseNamesTheFault(t *testing.T) {
 		expected       error
 	}{
 		{"web page", "<!DOCTYPE html>\n<html><body>Are you a robot?</body></html>", feed.ErrWebPage},
+		{"web page that quotes a feed", "<html><body><script>const example = '<rss >'</script></body></html>", feed.ErrWebPage},
 		{"empty body", "", feed.ErrMalformed},
 		{"JSON", `{"error": "not found"}`, feed.ErrMalformed},
 		{"OPML", `<opml><head><title>Feeds</title></head><body/></opml>`, feed.ErrMalformed},

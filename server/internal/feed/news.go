@@ -14,11 +14,7 @@ import (
 
 const maxArticleBytes = 50_000
 
-var (
-	// A title with one of these is markup. In any other, such as "The <dialog> element", angle brackets are text.
-	titleMarkupPattern = regexp.MustCompile(`(?i)</(?:a|b|cite|code|div|em|i|p|span|strong|su[bp]|u)>|<br\s*/?>`)
-	figurePattern      = regexp.MustCompile(`(?is)<figure[\s>].*?</figure>`)
-)
+var figurePattern = regexp.MustCompile(`(?is)<figure[\s>].*?</figure>`)
 
 // News is a news feed. Its text is free of markup.
 type News struct {
@@ -46,7 +42,7 @@ func ParseNews(body []byte, baseURL *url.URL, maxArticleCount int) (News, error)
 		return News{}, err
 	}
 
-	news := News{Title: cleanNewsTitle(document.Title)}
+	news := News{Title: cleanTitle(document.Title)}
 	for _, entry := range document.Items {
 		if len(news.Articles) == maxArticleCount {
 			break
@@ -64,20 +60,12 @@ func convertArticle(entry *gofeed.Item, baseURL *url.URL) Article {
 		text = entry.Description
 	}
 	return Article{
-		Title: cleanNewsTitle(entry.Title),
+		Title: cleanTitle(entry.Title),
 		// RSS allows a GUID in place of the link. One that is not an absolute URL is only an identifier.
 		URL:         cmp.Or(ResolveURL(entry.Link, baseURL), ResolveURL(entry.GUID, nil)),
 		Paragraphs:  extractParagraphs(text),
-		PublishedAt: parseDate(cmp.Or(entry.Published, entry.Updated), cmp.Or(entry.PublishedParsed, entry.UpdatedParsed)),
+		PublishedAt: parsePublicationTime(entry),
 	}
-}
-
-func cleanNewsTitle(title string) string {
-	title = toStorableText(title)
-	if titleMarkupPattern.MatchString(title) {
-		return richtext.ExtractLine(title, maxTitleLength)
-	}
-	return richtext.CleanLine(title, maxTitleLength)
 }
 
 func extractParagraphs(source string) []string {

@@ -17,10 +17,10 @@ var (
 	// Podcast apps register these schemes. They replace the http scheme, or are put before it.
 	appSchemePattern = regexp.MustCompile(`(?i)^(?:feed|itpc|pcast|podcast):(?://)?`)
 	anySchemePattern = regexp.MustCompile(`(?i)^[a-z][a-z0-9+.-]*://`)
-	// A percent sign with the escape that it starts, if any.
-	percentPattern = regexp.MustCompile(`%(?:[[:xdigit:]]{2})?`)
+	// An escape, or a character that needs one. A percent sign that starts no escape is such a character.
+	escapeOrUnsafePattern = regexp.MustCompile("%[[:xdigit:]]{2}|[^!-~]|[%\"<>\\\\^`{|}]")
 
-	urlCleaner = strings.NewReplacer("&amp;", "&", " ", "%20", "\n", "", "\r", "", "\t", "")
+	urlCleaner = strings.NewReplacer("&amp;", "&", "\n", "", "\r", "", "\t", "")
 )
 
 // NormalizeURL returns the http or https form of a feed address as a user types it or an OPML file holds it.
@@ -54,9 +54,11 @@ func ResolveURL(reference string, baseURL *url.URL) string {
 	if reference == "" || len(reference) > maxURLBytes {
 		return ""
 	}
-	reference = percentPattern.ReplaceAllStringFunc(reference, escapeLonePercent)
+	if strings.HasPrefix(reference, "www.") {
+		reference = "https://" + reference
+	}
 
-	resolvedURL, err := url.Parse(reference)
+	resolvedURL, err := url.Parse(EscapeURL(reference))
 	if err != nil {
 		return ""
 	}
@@ -69,11 +71,15 @@ func ResolveURL(reference string, baseURL *url.URL) string {
 	return resolvedURL.String()
 }
 
-func escapeLonePercent(match string) string {
-	if match == "%" {
-		return "%25"
-	}
-	return match
+// EscapeURL percent-encodes the characters that a URL cannot contain, and keeps its escapes as they are.
+// url.URL leaves them in a query, and encodes a path with one anew, which turns "%2B" into "+" and "%2F" into "/".
+func EscapeURL(rawURL string) string {
+	return escapeOrUnsafePattern.ReplaceAllStringFunc(rawURL, func(match string) string {
+		if isEscape := len(match) > 1 && match[0] == '%'; isEscape {
+			return match
+		}
+		return url.PathEscape(match)
+	})
 }
 
 func getFileName(absoluteURL string) string {

@@ -12,6 +12,7 @@ import (
 	"net/http"
 	"net/netip"
 	"net/url"
+	"strings"
 	"syscall"
 	"time"
 )
@@ -30,6 +31,8 @@ var (
 	ErrBodyTooLarge      = errors.New("response body is too large")
 	ErrTooManyRedirects  = errors.New("too many redirects")
 )
+
+var errInvalidLocation = errors.New("the Location header of a redirect is not a URL")
 
 // Config holds the settings of outgoing requests.
 type Config struct {
@@ -74,7 +77,7 @@ func New(config Config) *Client {
 		IdleConnTimeout:        90 * time.Second,
 		MaxResponseHeaderBytes: maxHeaderBytes,
 	}
-	return &Client{httpClient: &http.Client{Transport: transport, Timeout: requestTimeout, CheckRedirect: checkRedirect}}
+	return &Client{httpClient: &http.Client{Transport: transport, Timeout: requestTimeout, CheckRedirect: prepareRedirect}}
 }
 
 // Get fetches request.URL. A status other than 200, or 304 to a conditional request, is a *StatusError.
@@ -126,12 +129,20 @@ func newHTTPRequest(ctx context.Context, request Request) (*http.Request, error)
 	return httpRequest, nil
 }
 
-func checkRedirect(request *http.Request, previousRequests []*http.Request) error {
+func prepareRedirect(request *http.Request, previousRequests []*http.Request) error {
 	if len(previousRequests) > maxRedirectCount {
 		return fmt.Errorf("%w: maxRedirectCount=%d", ErrTooManyRedirects, maxRedirectCount)
 	}
 	// net/http sets Referer to the previous URL, which would hand its token to the next host.
 	request.Header.Del("Referer")
+	// net/http would send a space in the query as it is, which makes the request line invalid.
+	request.URL.RawQuery = strings.ReplaceAll(request.URL.RawQuery, " ", "%20")
+	// net/http drops the credentials of a URL at an absolute redirect, even one from http to https on the same host.
+	previousURL := previousRequests[len(previousRequests)-1].URL
+	isDowngrade := previousURL.Scheme == "https" && request.URL.Scheme != "https"
+	if request.URL.User == nil && strings.EqualFold(request.URL.Host, previousURL.Host) && !isDowngrade {
+		request.URL.User = previousURL.User
+	}
 	return nil
 }
 
@@ -153,7 +164,11 @@ func readBody(httpResponse *http.Response, maxBodyBytes int64) ([]byte, error) {
 // removeURL returns the cause of a *url.Error, whose own message quotes the URL.
 func removeURL(err error) error {
 	if urlError, ok := errors.AsType[*url.Error](err); ok {
-		return urlError.Err
+		err = urlError.Err
+	}
+	// net/http has no error type for this failure, and its message quotes the header.
+	if strings.HasPrefix(err.Error(), "failed to parse Location header") {
+		return errInvalidLocation
 	}
 	return err
 }

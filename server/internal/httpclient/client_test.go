@@ -152,3 +152,37 @@ func TestStatusErrorCarriesRetryAfter(t *testing.T) {
 		t.Errorf("err = %#v, expected %#v", err, expected)
 	}
 }
+
+func addCredentials(url string) string {
+	return strings.Replace(url, "//", "//user:secret@", 1)
+}
+
+func TestGetKeepsCredentialsAcrossARedirectOnOneHost(t *testing.T) {
+	publisher := feedtest.StartPublisher(t)
+	newURL := publisher.ServeBody("/new", "body")
+
+	response := fetchResponse(t, addCredentials(publisher.ServeRedirect("/old", http.StatusMovedPermanently, newURL)))
+
+	_, password, _ := publisher.ListRequests("/new")[0].BasicAuth()
+	if password != "secret" || response.PermanentURL.String() != addCredentials(newURL) {
+		t.Errorf("password = %q, PermanentURL = %s, expected the credentials in both", password, response.PermanentURL)
+	}
+}
+
+func TestGetSendsNoCredentialsToAnotherHost(t *testing.T) {
+	publisher, otherPublisher := feedtest.StartPublisher(t), feedtest.StartPublisher(t)
+
+	fetchResponse(t, addCredentials(publisher.ServeRedirect("/", http.StatusFound, otherPublisher.ServeBody("/", "body"))))
+
+	if header := otherPublisher.ListRequests("/")[0].Header.Get("Authorization"); header != "" {
+		t.Errorf("Authorization = %q, expected none", header)
+	}
+}
+
+func TestGetErrorDoesNotQuoteAnInvalidLocation(t *testing.T) {
+	_, err := sendGet(t, feedtest.StartPublisher(t).ServeRedirect("/", http.StatusFound, "/%zz?token=secret"))
+
+	if err == nil || strings.Contains(err.Error(), "secret") {
+		t.Errorf("err = %v, expected a failure without the Location header", err)
+	}
+}

@@ -44,7 +44,7 @@ func (service *Service) fetchNewShow(ctx context.Context, feedURL string) (Show,
 	}
 	defer service.addSlots.Release(1)
 
-	result, err := downloadFeed(ctx, service.client, feedURL, feedState{})
+	result, err := service.downloader.downloadFeed(ctx, feedURL, feedState{})
 	if err != nil {
 		return Show{}, err
 	}

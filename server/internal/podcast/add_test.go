@@ -1,15 +1,18 @@
 package podcast
 
 import (
+	"context"
 	"errors"
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"golang.org/x/sync/errgroup"
 
 	"kilocycle.app/server/internal/database/databasetest"
 	"kilocycle.app/server/internal/feed/feedtest"
+	"kilocycle.app/server/internal/httpclient"
 	"kilocycle.app/server/internal/ratelimit"
 )
 
@@ -83,6 +86,18 @@ func TestFailedAddStoresNothing(t *testing.T) {
 
 	assertEqual(t, true, errors.Is(err, errNoAudio))
 	assertEqual(t, 0, databasetest.CountRows(t, f.db, "shows"))
+}
+
+func TestFeedIsNotParsedWhileEveryParseSlotIsTaken(t *testing.T) {
+	t.Parallel()
+	downloader := newDownloader(feedtest.NewClient())
+	requireNoError(t, downloader.parseSlots.Acquire(t.Context(), maxConcurrentParseCount))
+	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Millisecond)
+	defer cancel()
+
+	_, err := downloader.parseFeed(ctx, httpclient.Response{Body: []byte(feedtest.NewDocument(1).String())})
+
+	assertEqual(t, true, errors.Is(err, context.DeadlineExceeded))
 }
 
 func TestRateLimitAppliesOnlyToUnknownFeeds(t *testing.T) {

@@ -6,9 +6,9 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"regexp"
 	"slices"
 	"strconv"
-	"strings"
 	"time"
 
 	"kilocycle.app/server/internal/feed"
@@ -23,6 +23,9 @@ const (
 	maxExternalReplyBytes = 2 << 20
 	externalSearchTimeout = 8 * time.Second
 )
+
+// A scheme, or a host that is followed by a path or a query.
+var urlPattern = regexp.MustCompile(`://|\S\.[\w-]+(?::\d+)?[/?]\S`)
 
 // ErrProviderUnavailable reports that the external directory gave no usable reply.
 var ErrProviderUnavailable = errors.New("the external directory is unavailable")
@@ -54,8 +57,7 @@ func (service *Service) IsExternalSearchEnabled() bool {
 // It fails with ErrProviderUnavailable or a *ratelimit.ExceededError.
 func (service *Service) SearchExternalDirectory(ctx context.Context, query, clientIP string) ([]ExternalShow, error) {
 	// A feed URL pasted into the search field can hold a private token, which the provider must not see.
-	isURL := strings.Contains(query, "://")
-	if !service.IsExternalSearchEnabled() || isURL || len(splitSearchWords(query)) == 0 {
+	if !service.IsExternalSearchEnabled() || urlPattern.MatchString(query) || len(splitSearchWords(query)) == 0 {
 		return nil, nil
 	}
 	if err := service.consumeSearchQuota(ctx, clientIP); err != nil {

@@ -106,7 +106,19 @@ func TestExternalSearchDoesNotForwardAURL(t *testing.T) {
 	f := newFixture(t)
 	f.setProvider("")
 
-	f.searchExternally("https://a.example/feed?token=secret")
+	for _, query := range []string{"https://a.example/feed?token=secret", "a.example/rss/secret", "my feed a.example?auth=secret"} {
+		f.searchExternally(query)
+	}
 
 	assertEqual(t, 0, len(f.publisher.ListRequests(searchPath)))
+}
+
+func TestExternalSearchForwardsATitleWithPunctuation(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.setProvider("")
+
+	f.searchExternally("AC/DC on Last.fm: why?")
+
+	assertEqual(t, 1, len(f.publisher.ListRequests(searchPath)))
 }

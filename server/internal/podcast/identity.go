@@ -37,14 +37,17 @@ var identityRules = []func(episode storedEpisode) identityKey{
 	},
 }
 
-// editRules also apply between two versions of a feed, but not inside one. They recognize an edited title
-// together with a new audio file, and together with a new GUID, by the unchanged publication time.
+// editRules also apply between two versions of a feed, but not inside one. With an unchanged publication time they
+// recognize a new title and audio file, a new title and GUID, and a new scheme or signature in the audio URL.
 var editRules = []func(episode storedEpisode) identityKey{
 	func(episode storedEpisode) identityKey {
 		return identityKey{episode.GUID, formatTime(episode.PublishedAt)}
 	},
 	func(episode storedEpisode) identityKey {
 		return identityKey{episode.AudioURL, formatTime(episode.PublishedAt)}
+	},
+	func(episode storedEpisode) identityKey {
+		return identityKey{feed.GetAudioFileLocation(episode.AudioURL), formatTime(episode.PublishedAt) + " " + episode.Title}
 	},
 }
 
@@ -119,6 +122,9 @@ func matchStoredEpisodes(items []feed.Item, storedEpisodes []storedEpisode) []st
 	matches := make([]storedEpisode, len(items))
 	matchedIDs := make(map[string]bool, len(storedEpisodes))
 	for _, getKey := range slices.Concat(identityRules, editRules) {
+		if len(matchedIDs) == min(len(items), len(storedEpisodes)) {
+			break
+		}
 		candidateByKey := map[identityKey]storedEpisode{}
 		for _, episode := range storedEpisodes {
 			key := getKey(episode)

@@ -17,11 +17,12 @@ func InspectURL(ctx context.Context, client *httpclient.Client, address string) 
 	if err != nil {
 		return ShowWithEpisodes{}, err
 	}
-	result, err := downloadDocument(ctx, client, feedURL, feedState{})
+	downloader := newDownloader(client)
+	result, err := downloader.downloadDocument(ctx, feedURL, feedState{})
 	if err != nil {
 		return ShowWithEpisodes{}, err
 	}
-	result = followMoves(ctx, client, result)
+	result = downloader.followMoves(ctx, result)
 	return describeFeed(result.feed, result.getFeedURL()), nil
 }
 

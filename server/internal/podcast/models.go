@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/feed"
+	"kilocycle.app/server/internal/httpclient"
 )
 
 // Show is a podcast.
@@ -61,6 +62,10 @@ type feedState struct {
 }
 
 func (feedState) TableName() string { return "feeds" }
+
+func (state feedState) getValidators() httpclient.Validators {
+	return httpclient.Validators{ETag: state.ETag, LastModified: state.LastModified}
+}
 
 type feedAlias struct {
 	URLHash string `gorm:"primaryKey"`

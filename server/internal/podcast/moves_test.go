@@ -108,6 +108,25 @@ func TestNewFeedURLThatNamesTheFeedItselfCostsNoRequest(t *testing.T) {
 	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
 }
 
+func TestPrivateFeedDoesNotMoveToItsURLWithoutTheToken(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	publicURL := f.publish(newMovedDocument(1, feedPath))
+	for _, privateURL := range []string{publicURL + "?token=secret", strings.Replace(publicURL, "//", "//user:secret@", 1)} {
+		assertEqual(t, privateURL, f.addShow(privateURL).FeedURL)
+	}
+}
+
+func TestRefreshStoresARedirectThatIsNotUTF8(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	show := f.addShow(f.publish(feedtest.NewDocument(1)))
+	newURL := f.publisher.ServeBody("/new.xml", feedtest.NewDocument(1).String())
+	f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, newURL+"?show=caf\xe9 talk")
+
+	assertEqual(t, newURL+"?show=caf%E9%20talk", f.refreshShow(show).FeedURL)
+}
+
 func TestFeedThatMovesOntoAnotherShowIsListedOnceAndBothIDsResolve(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

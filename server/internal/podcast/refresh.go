@@ -38,7 +38,7 @@ func (service *Service) RefreshShow(ctx context.Context, showID string) error {
 	if state.LastParsedAt == nil || time.Since(*state.LastParsedAt) > unconditionalFetchInterval {
 		known = feedState{}
 	}
-	result, err := downloadFeed(ctx, service.client, show.FeedURL, known)
+	result, err := service.downloader.downloadFeed(ctx, show.FeedURL, known)
 	if feedError, isFeedError := errors.AsType[*FeedError](err); isFeedError {
 		return service.recordFailure(ctx, show, state.FailureCount+1, feedError)
 	}
@@ -46,20 +46,31 @@ func (service *Service) RefreshShow(ctx context.Context, showID string) error {
 	if result.isUnchanged {
 		return service.recordSuccess(db, showID, result)
 	}
+	if err := service.applyDownload(ctx, show, result); err != nil {
+		// The feed would stay due and be downloaded every minute. ctx has expired when the cause is a timeout.
+		return errors.Join(err, service.scheduleRetry(context.WithoutCancel(ctx), showID, state.FailureCount+1, storageFailed, 0))
+	}
+	return nil
+}
+
+func (service *Service) applyDownload(ctx context.Context, show Show, result download) error {
 	if result.getFeedURL() != show.FeedURL {
-		if err := service.moveShow(ctx, showID, result); err != nil {
+		if err := service.moveShow(ctx, show.ID, result); err != nil {
 			return err
 		}
 	}
-	return service.storeDownload(ctx, showID, result)
+	return service.storeDownload(ctx, show.ID, result)
 }
 
 func (service *Service) recordSuccess(db *gorm.DB, showID string, result download) error {
-	columns := map[string]any{"failure_count": 0, "last_failure_code": ""}
-	if !result.isUnchanged {
+	columns := map[string]any{
+		"failure_count":     0,
+		"last_failure_code": "",
 		// A header value can hold bytes that a text column refuses.
-		columns["etag"] = strings.ToValidUTF8(result.validators.ETag, "")
-		columns["last_modified"] = strings.ToValidUTF8(result.validators.LastModified, "")
+		"etag":          strings.ToValidUTF8(result.validators.ETag, ""),
+		"last_modified": strings.ToValidUTF8(result.validators.LastModified, ""),
+	}
+	if !result.isUnchanged {
 		columns["body_hash"] = result.bodyHash
 		columns["last_parsed_at"] = time.Now()
 	}
@@ -81,9 +92,13 @@ func (service *Service) recordFailure(ctx context.Context, show Show, failureCou
 	if statusError, isStatusError := errors.AsType[*httpclient.StatusError](feedError); isStatusError {
 		retryAfter = statusError.RetryAfter
 	}
+	return service.scheduleRetry(ctx, show.ID, failureCount, feedError.Code, retryAfter)
+}
+
+func (service *Service) scheduleRetry(ctx context.Context, showID string, failureCount int, code FailureCode, retryAfter time.Duration) error {
 	delay := calculateRetryDelay(service.config.RefreshInterval, failureCount, retryAfter)
-	columns := map[string]any{"failure_count": failureCount, "last_failure_code": feedError.Code}
-	return scheduleCheck(service.db.WithContext(ctx), show.ID, delay, columns)
+	columns := map[string]any{"failure_count": failureCount, "last_failure_code": code}
+	return scheduleCheck(service.db.WithContext(ctx), showID, delay, columns)
 }
 
 // scheduleCheck sets next_check_at, and the other columns of the feeds row.

@@ -124,6 +124,32 @@ func TestFailedRefreshKeepsTheLastGoodCopy(t *testing.T) {
 	}
 }
 
+func TestFeedThatCannotBeStoredIsNotDueAgainAtOnce(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	show := f.addShow(f.publish(feedtest.NewDocument(1)))
+	f.publish(feedtest.NewDocument(2))
+	databasetest.Exec(t, f.db, "ALTER TABLE episodes ADD CHECK (title <> 'Episode 2')")
+	databasetest.Exec(t, f.db, "UPDATE feeds SET next_check_at = now()")
+
+	err := f.service.RefreshShow(t.Context(), show.ID)
+
+	requireNoError(t, f.service.enqueueDueFeeds(t.Context()))
+	assertEqual(t, true, err != nil)
+	assertEqual(t, 0, f.countJobs(refreshArgs{}))
+}
+
+func TestRefreshStoresTheNewValidatorOfAnUnchangedBody(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	show := f.addShow(f.publish(feedtest.NewDocument(1)))
+	f.publishWithETag(feedtest.NewDocument(1))
+
+	f.refreshShow(show)
+
+	assertEqual(t, []string{`"v1"`}, queryColumn[string](f, "SELECT etag FROM feeds"))
+}
+
 func TestSuccessResetsTheFailureCount(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

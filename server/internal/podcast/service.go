@@ -23,13 +23,14 @@ var ErrNotFound = errors.New("no show or episode has this id")
 
 // Service is safe for concurrent use, also across replicas.
 type Service struct {
-	config   Config
-	db       *gorm.DB
-	client   *httpclient.Client
-	queue    *jobs.Queue
-	limiter  *ratelimit.Limiter
-	logger   *slog.Logger
-	addSlots *semaphore.Weighted
+	config     Config
+	db         *gorm.DB
+	client     *httpclient.Client
+	downloader downloader
+	queue      *jobs.Queue
+	limiter    *ratelimit.Limiter
+	logger     *slog.Logger
+	addSlots   *semaphore.Weighted
 }
 
 // NewService returns a service whose jobs run once RegisterJobs has been called on some replica.
@@ -39,13 +40,14 @@ func NewService(config Config, db *gorm.DB, client *httpclient.Client, logger *s
 		return nil, err
 	}
 	return &Service{
-		config:   config,
-		db:       db,
-		client:   client,
-		queue:    queue,
-		limiter:  ratelimit.New(db),
-		logger:   logger,
-		addSlots: semaphore.NewWeighted(maxConcurrentAddCount),
+		config:     config,
+		db:         db,
+		client:     client,
+		downloader: newDownloader(client),
+		queue:      queue,
+		limiter:    ratelimit.New(db),
+		logger:     logger,
+		addSlots:   semaphore.NewWeighted(maxConcurrentAddCount),
 	}, nil
 }
 

@@ -26,8 +26,8 @@ func (b *blockBuilder) isFull() bool {
 	return b.length > b.maxLength
 }
 
-func (b *blockBuilder) addText(text []byte) {
-	for _, character := range string(text) {
+func (b *blockBuilder) addText(text string) {
+	for _, character := range text {
 		switch {
 		case b.isFull():
 			return

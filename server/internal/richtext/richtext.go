@@ -41,7 +41,10 @@ type Style struct {
 
 var (
 	layoutTagPattern  = regexp.MustCompile(`<(?i:p|br|div|li|h[1-6]|tr)[\s/>]`)
+	anyTagPattern     = regexp.MustCompile(`</?[A-Za-z][^<>]*>`)
 	escapedTagPattern = regexp.MustCompile(`&lt;/?(?i:p|br|a|div|li)(?:&gt;|[\s/])`)
+	// Plain text puts angle brackets around a web or mail address, which the tokenizer would take for a tag.
+	bracketedAddressPattern = regexp.MustCompile(`^<(?:https?://|www\.|[\w.+-]+@)[^\s<>]*>$`)
 )
 
 // Parse returns the blocks of source, with its bare web addresses as links.
@@ -74,8 +77,8 @@ func parseBlocks(source string, maxLength int) []Block {
 }
 
 func applyToken(builder *blockBuilder, tokenizer *html.Tokenizer, tokenType html.TokenType) {
-	if tokenType == html.TextToken {
-		builder.addText(tokenizer.Text())
+	if tokenType == html.TextToken || bracketedAddressPattern.Match(tokenizer.Raw()) {
+		builder.addText(decodeEntities(string(tokenizer.Raw())))
 		return
 	}
 
@@ -93,7 +96,7 @@ func applyToken(builder *blockBuilder, tokenizer *html.Tokenizer, tokenType html
 	case atom.Ul, atom.Ol:
 		builder.setKind(Paragraph, isOpening)
 	case atom.Td, atom.Th:
-		builder.addText([]byte(" "))
+		builder.addText(" ")
 	case atom.B, atom.Strong:
 		builder.style.IsBold = isOpening
 	case atom.I, atom.Em:
@@ -101,9 +104,22 @@ func applyToken(builder *blockBuilder, tokenizer *html.Tokenizer, tokenType html
 	case atom.A:
 		builder.style.URL = readLinkTarget(tokenizer)
 	case atom.Script, atom.Style, atom.Iframe, atom.Noscript, atom.Noembed, atom.Noframes, atom.Title:
-		// The tokenizer returns the whole content of these elements as the next token.
-		if tokenType != html.EndTagToken {
-			tokenizer.Next()
+		if isOpening {
+			skipRawText(builder, tokenizer)
+		} else {
+			tokenizer.NextIsNotRawText()
 		}
+	}
+}
+
+// skipRawText drops the content of an element that the tokenizer returns as one token. Content that runs to the end
+// of the source has no end tag: it is prose that mentions the element, and stays.
+func skipRawText(builder *blockBuilder, tokenizer *html.Tokenizer) {
+	if tokenizer.Next() != html.TextToken {
+		return
+	}
+	content := string(tokenizer.Raw())
+	if tokenizer.Next() == html.ErrorToken {
+		builder.addText(decodeEntities(anyTagPattern.ReplaceAllString(content, " ")))
 	}
 }
