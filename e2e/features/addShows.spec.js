@@ -47,7 +47,7 @@ test('a guest follows a feed by its address, and only they can find it', async (
     await pressKey(device, 'Podcasts')
     await searchShows(device, 'members')
   }
-  await expect(getListItem(page.getByTestId('show-search-results'), title)).toBeVisible()
+  await expect(getListItem(page.getByTestId('search-results'), title)).toBeVisible()
   await expect(otherPage.getByText('No shows match “members”.')).toBeVisible()
 })
 

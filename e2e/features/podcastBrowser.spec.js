@@ -34,7 +34,7 @@ test('search ignores accents and does not wait for the external directory', asyn
   await searchShows(page, 'cafe hist')
 
   await expect(getListItem(page, 'Café con Historia')).toHaveCount(1)
-  await expect(page.getByTestId('show-search-results')).toContainText('Café con Historia')
+  await expect(page.getByTestId('search-results')).toContainText('Café con Historia')
 })
 
 test('a result of the external directory opens as a show', async ({ openApp }) => {

@@ -52,7 +52,7 @@ export async function openShow(page, title = SHOW_TITLE) {
     await pressKey(page, 'Podcasts')
   }
   await searchShows(page, title)
-  await getListItem(page.getByTestId('show-search-results'), title).click()
+  await getListItem(page.getByTestId('search-results'), title).click()
   await expect(page.getByRole('heading', { name: title })).toBeVisible()
 }
 

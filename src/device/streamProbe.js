@@ -23,17 +23,17 @@ export function createStreamProbe() {
 function probeUrl(url, { maxLength, userAgent, signal }) {
   return new Promise((resolve) => {
     const request = new XMLHttpRequest()
-    let bodyTimer
+    let bodyTimeoutId
 
-    function finish(response) {
-      clearTimeout(bodyTimer)
+    function settleProbe(response) {
+      clearTimeout(bodyTimeoutId)
       signal.removeEventListener('abort', handleFailure)
       resolve(response)
       request.abort()
     }
 
-    function finishWithResponse({ isComplete }) {
-      finish({
+    function settleWithResponse({ isComplete }) {
+      settleProbe({
         status: request.status,
         contentType: request.getResponseHeader('Content-Type') ?? '',
         url: request.responseURL || url,
@@ -43,20 +43,21 @@ function probeUrl(url, { maxLength, userAgent, signal }) {
     }
 
     function handleFailure() {
-      finish(null)
+      settleProbe(null)
     }
 
     request.onreadystatechange = () => {
       if (request.readyState !== XMLHttpRequest.HEADERS_RECEIVED) return
 
-      if (request.status >= 400) finishWithResponse({ isComplete: false })
+      if (request.status >= 400) settleWithResponse({ isComplete: false })
       // Audio bytes may decode to no text at all, so the length alone cannot end the request.
-      else bodyTimer = setTimeout(() => finishWithResponse({ isComplete: false }), BODY_TIMEOUT_MS)
+      else
+        bodyTimeoutId = setTimeout(() => settleWithResponse({ isComplete: false }), BODY_TIMEOUT_MS)
     }
     request.onprogress = () => {
-      if (request.responseText.length > maxLength) finishWithResponse({ isComplete: false })
+      if (request.responseText.length > maxLength) settleWithResponse({ isComplete: false })
     }
-    request.onload = () => finishWithResponse({ isComplete: true })
+    request.onload = () => settleWithResponse({ isComplete: true })
     request.onerror = handleFailure
     signal.addEventListener('abort', handleFailure)
 

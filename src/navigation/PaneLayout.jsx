@@ -1,6 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react'
 import { View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import {
   SafeAreaInsetsContext,
   useSafeAreaFrame,
@@ -10,7 +9,7 @@ import {
 import { PaneContext, useDevice } from '../screens/components'
 import { ReceiverPane } from '../screens/ReceiverScreen'
 import { computeLayout } from '../styles'
-import { OverlayOriginContext } from '../ui'
+import { KcSheetHost } from '../ui'
 
 const MAX_SHORT_PANE_HEIGHT = 500
 
@@ -27,38 +26,35 @@ export function PaneLayout({ children }) {
   const isRow = mode === 'sideBySide'
   const stackLeft = isRow ? receiverLength + hingeLength : 0
   const stackTop = isRow ? 0 : receiverLength + hingeLength
-  const overlayOrigin = useMemo(() => ({ left: stackLeft, top: stackTop }), [stackLeft, stackTop])
 
   return (
-    <OverlayOriginContext value={overlayOrigin}>
-      <Portal.Host>
-        <View
-          className="flex-1"
-          style={{ flexDirection: isRow ? 'row' : 'column', gap: hingeLength }}
-        >
-          {mode === 'single' ? null : (
-            <Pane
-              testID="receiver-pane"
-              mode={mode}
-              width={isRow ? receiverLength : width}
-              height={isRow ? height : receiverLength}
-              innerEdge={isRow ? 'right' : 'bottom'}
-            >
-              <ReceiverPane />
-            </Pane>
-          )}
+    <KcSheetHost left={stackLeft} top={stackTop}>
+      <View
+        className="flex-1"
+        style={{ flexDirection: isRow ? 'row' : 'column', gap: hingeLength }}
+      >
+        {mode === 'single' ? null : (
           <Pane
-            testID="stack-pane"
+            testID="receiver-pane"
             mode={mode}
-            width={width - stackLeft}
-            height={height - stackTop}
-            innerEdge={mode === 'single' ? null : isRow ? 'left' : 'top'}
+            width={isRow ? receiverLength : width}
+            height={isRow ? height : receiverLength}
+            innerEdge={isRow ? 'right' : 'bottom'}
           >
-            {children}
+            <ReceiverPane />
           </Pane>
-        </View>
-      </Portal.Host>
-    </OverlayOriginContext>
+        )}
+        <Pane
+          testID="stack-pane"
+          mode={mode}
+          width={width - stackLeft}
+          height={height - stackTop}
+          innerEdge={mode === 'single' ? null : isRow ? 'left' : 'top'}
+        >
+          {children}
+        </Pane>
+      </View>
+    </KcSheetHost>
   )
 }
 

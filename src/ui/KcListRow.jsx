@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import { colors, gradients } from '../styles'
@@ -8,7 +9,8 @@ import { KcText } from './KcText'
 
 /**
  * A row of the dark panel. `leading`, the texts, `children` (below the texts) and `accessory` form
- * one pressable area. `trailing` is outside it, for controls of its own.
+ * one pressable area. `trailing` is outside it, for controls of its own. Screen readers offer
+ * `onLongPress` as an action.
  */
 export function KcListRow({
   overline,
@@ -24,6 +26,8 @@ export function KcListRow({
   children,
   ...pressableProps
 }) {
+  const { t } = useTranslation()
+  const { onPress, onLongPress } = pressableProps
   const inactiveTone = isDimmed ? 'secondary' : 'primary'
   const areaClassName = `min-h-[67px] flex-1 flex-row items-center gap-3.5 py-2.5 pl-4 ${trailing ? 'pr-1' : 'pr-4'}`
 
@@ -63,11 +67,15 @@ export function KcListRow({
   return (
     <View className="flex-row items-center border-b border-divider bg-panel">
       {isActive ? <KcGradient stops={gradients.activeRow} direction="horizontal" /> : null}
-      {pressableProps.onPress ? (
+      {onPress ? (
         <Pressable
           role="button"
           aria-label={[title, overline, subtitle].filter(Boolean).join(', ')}
           aria-selected={isActive}
+          accessibilityActions={
+            onLongPress && [{ name: 'longpress', label: t('general.moreActions-a11y') }]
+          }
+          onAccessibilityAction={onLongPress}
           className={`${areaClassName} active:opacity-60`}
           {...pressableProps}
         >

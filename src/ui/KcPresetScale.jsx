@@ -17,7 +17,7 @@ const VISIBLE_SLOT_COUNT = 5
 const CENTER_SLOT_INDEX = 2
 const TICKS_PER_SLOT = 10
 const TICK_AREA_HEIGHT = 22
-const PARKED_POSITION = -0.38
+const OFF_SCALE_POSITION = -0.38
 const NEEDLE_TIMING = { duration: 320 }
 const NAME_STYLE = { fontSize: 10.5, letterSpacing: 0.1 }
 
@@ -44,7 +44,7 @@ function getScrollPosition(needlePosition, slotCount) {
 export function KcPresetScale({ width, presetCount, currentIndex, renderSlot }) {
   const slotWidth = width / VISIBLE_SLOT_COUNT
   const slotCount = Math.max(VISIBLE_SLOT_COUNT, presetCount)
-  const targetPosition = currentIndex < 0 ? PARKED_POSITION : currentIndex
+  const targetPosition = currentIndex < 0 ? OFF_SCALE_POSITION : currentIndex
   const needlePosition = useSharedValue(targetPosition)
 
   useEffect(() => {

@@ -1,13 +1,15 @@
-import { useContext } from 'react'
+import { useContext, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, gradients } from '../styles'
 
-import { OverlayOriginContext } from './contexts'
+import { useAnnouncement } from './accessibility'
+import { SheetHostContext } from './contexts'
 import { KcButton } from './KcButton'
+import { KcFormScrollView } from './KcFormScrollView'
 import { KcGradient } from './KcGradient'
 import { KcIcon } from './KcIcon'
 import { KcIconButton } from './KcIconButton'
@@ -24,7 +26,14 @@ export function KcSheet({ title, subtitle, onDismiss, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
-  const origin = useContext(OverlayOriginContext)
+  const { width } = useSafeAreaFrame()
+  const { left, top, setOpenSheetCount } = useContext(SheetHostContext)
+  useAnnouncement(title)
+
+  useEffect(() => {
+    setOpenSheetCount((count) => count + 1)
+    return () => setOpenSheetCount((count) => count - 1)
+  }, [setOpenSheetCount])
 
   return (
     <Portal>
@@ -34,14 +43,14 @@ export function KcSheet({ title, subtitle, onDismiss, children }) {
         overlayAccessibilityLabel={t('general.dismiss-a11y')}
         style={{
           justifyContent: 'flex-end',
-          marginLeft: origin.left,
-          marginTop: origin.top + insets.top + 12,
+          marginLeft: left,
+          marginTop: top + insets.top + 12,
           marginBottom: 0
         }}
         contentContainerStyle={{
           alignSelf: 'center',
-          width: '100%',
-          maxWidth: MAX_SHEET_WIDTH,
+          // On iOS, Paper applies maxWidth to an inner view that alignSelf does not center.
+          width: Math.min(width - left, MAX_SHEET_WIDTH),
           maxHeight: '100%'
         }}
       >
@@ -64,9 +73,7 @@ export function KcSheet({ title, subtitle, onDismiss, children }) {
             </View>
             <KcIconButton icon="close" label={t('general.close')} onPress={onDismiss} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-            {children}
-          </ScrollView>
+          <KcFormScrollView bounces={false}>{children}</KcFormScrollView>
           <View style={{ height: Math.max(keyboardHeight, insets.bottom) + 12 }} />
         </View>
       </Modal>
@@ -76,17 +83,16 @@ export function KcSheet({ title, subtitle, onDismiss, children }) {
 
 /**
  * A sheet of actions, which closes when one is chosen. An action is
- * `{ title, icon, onPress, isDestructive?, isSelected? }`. Falsy entries are skipped.
+ * `{ title, icon, onPress, isDestructive? }`. Falsy entries are skipped.
  */
 export function KcActionSheet({ actions, onDismiss, ...sheetProps }) {
   return (
     <KcSheet onDismiss={onDismiss} {...sheetProps}>
-      {actions.filter(Boolean).map(({ title, icon, onPress, isDestructive, isSelected }) => (
+      {actions.filter(Boolean).map(({ title, icon, onPress, isDestructive }) => (
         <Pressable
           key={title}
           role="button"
           aria-label={title}
-          aria-selected={isSelected}
           className="min-h-[52px] flex-row items-center gap-4 px-5 py-2 active:bg-raised"
           onPress={() => {
             onDismiss()
@@ -101,7 +107,6 @@ export function KcActionSheet({ actions, onDismiss, ...sheetProps }) {
           >
             {title}
           </KcText>
-          {isSelected ? <KcIcon name="check" color={colors.amber} /> : null}
         </Pressable>
       ))}
     </KcSheet>

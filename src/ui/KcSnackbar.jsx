@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 
 import { shadows } from '../styles'
 
+import { useAnnouncement } from './accessibility'
 import { KcButton } from './KcButton'
 import { KcText } from './KcText'
 
@@ -13,12 +14,12 @@ const DURATION_WITH_ACTION_MS = 7000
 export function KcSnackbar({ message, action, onDismiss }) {
   const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS
   const handleTimeout = useEffectEvent(onDismiss)
+  useAnnouncement(message)
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
     const timeoutId = setTimeout(() => handleTimeout(), durationMs)
     return () => clearTimeout(timeoutId)
-  }, [message, durationMs])
+  }, [durationMs])
 
   function handleActionPress() {
     onDismiss()

@@ -1,9 +1,11 @@
-import { useState } from 'react'
+import { useContext, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 
 import { colors } from '../styles'
 
+import { FieldFocusContext } from './contexts'
+import { KcErrorText } from './KcErrorText'
 import { KcIcon } from './KcIcon'
 import { KcIconButton } from './KcIconButton'
 import { KcText } from './KcText'
@@ -12,17 +14,21 @@ const MAX_QUERY_LENGTH = 100
 
 /** A labelled text input, with `hint` or `error` below it. */
 export function KcTextField({ label, hint, error, className = '', ...inputProps }) {
+  const fieldRef = useRef(null)
+  const setFocusedField = useContext(FieldFocusContext)
+
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={fieldRef} collapsable={false} className={`gap-1.5 ${className}`}>
       <KcText variant="overline" tone="overline">
         {label}
       </KcText>
-      <InputFrame aria-label={label} hasError={Boolean(error)} {...inputProps} />
-      {error ? (
-        <KcText role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error}
-        </KcText>
-      ) : null}
+      <InputFrame
+        aria-label={label}
+        hasError={Boolean(error)}
+        onFocusChange={(isFocused) => setFocusedField?.(isFocused ? fieldRef.current : null)}
+        {...inputProps}
+      />
+      {error ? <KcErrorText message={error} /> : null}
       {hint && !error ? (
         <KcText variant="caption" tone="secondary">
           {hint}
@@ -62,13 +68,13 @@ export function KcSearchField({ placeholder, value, onChangeText, ...inputProps 
   )
 }
 
-function InputFrame({ leading, trailing, hasError, onBlur, ...inputProps }) {
+function InputFrame({ leading, trailing, hasError, onFocusChange, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false)
   const validBorderClassName = isFocused ? 'border-overline' : 'border-raised'
 
-  function handleBlur(event) {
-    setIsFocused(false)
-    onBlur?.(event)
+  function handleFocusChange(nextIsFocused) {
+    setIsFocused(nextIsFocused)
+    onFocusChange?.(nextIsFocused)
   }
 
   return (
@@ -82,8 +88,8 @@ function InputFrame({ leading, trailing, hasError, onBlur, ...inputProps }) {
         selectionColor={colors.overline}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         {...inputProps}
       />
       {trailing}

@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import {
+  GestureDetector,
+  usePanGesture,
+  useSimultaneousGestures,
+  useTapGesture
+} from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -8,6 +13,7 @@ import knobFaceImage from '../../assets/images/knob-face.png'
 import knobRimImage from '../../assets/images/knob-rim.png'
 import { colors, gradients, shadows } from '../styles'
 
+import { getAdjustableProps } from './accessibility'
 import { KcGradient } from './KcGradient'
 import { KcTexture } from './KcTexture'
 
@@ -18,7 +24,6 @@ const DIMPLE_START_DEGREES = 45
 const MAX_TAP_DISTANCE = 6
 // Close to the axis, a small movement is a large angle.
 const DEAD_ZONE_RATIO = 0.08
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 function buildTickPath({ tickCount, length }) {
   return Array.from({ length: tickCount }, (_, index) => {
@@ -50,27 +55,21 @@ function getSweptDegrees({ x, y, changeX, changeY }, size) {
 export function KcTuningWheel({ size, label, valueText, onStep }) {
   const rotationDegrees = useSharedValue(0)
   const detentIndex = useSharedValue(0)
-  const touchDistance = useSharedValue(0)
 
-  function settleAtDetent(index) {
+  function snapToDetent(index) {
     'worklet'
     detentIndex.set(index)
     rotationDegrees.set(withSpring(index * DETENT_DEGREES, DETENT_SPRING))
   }
 
   function turnByDetent(direction) {
-    settleAtDetent(detentIndex.get() + direction)
+    snapToDetent(detentIndex.get() + direction)
     onStep(direction)
   }
 
   const panGesture = usePanGesture({
-    testID: 'tuning-wheel',
     minDistance: 0,
-    onBegin: () => {
-      touchDistance.set(0)
-    },
     onUpdate: (event) => {
-      touchDistance.set(touchDistance.get() + Math.hypot(event.changeX, event.changeY))
       const degrees = rotationDegrees.get() + getSweptDegrees(event, size)
       rotationDegrees.set(degrees)
 
@@ -79,11 +78,17 @@ export function KcTuningWheel({ size, label, valueText, onStep }) {
       detentIndex.set(detentIndex.get() + stepCount)
       scheduleOnRN(onStep, stepCount)
     },
-    onFinalize: (event) => {
-      if (touchDistance.get() > MAX_TAP_DISTANCE) settleAtDetent(detentIndex.get())
-      else scheduleOnRN(turnByDetent, event.x < size / 2 ? -1 : 1)
+    onDeactivate: () => {
+      snapToDetent(detentIndex.get())
     }
   })
+  const tapGesture = useTapGesture({
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: (event) => {
+      scheduleOnRN(turnByDetent, event.x < size / 2 ? -1 : 1)
+    }
+  })
+  const gesture = useSimultaneousGestures(panGesture, tapGesture)
 
   const knobSize = size * KNOB_RATIO
   const dimpleSize = knobSize * 0.18
@@ -104,16 +109,11 @@ export function KcTuningWheel({ size, label, valueText, onStep }) {
   })
 
   return (
-    <GestureDetector gesture={panGesture}>
+    <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
+        {...getAdjustableProps(turnByDetent)}
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          turnByDetent(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
         className="items-center justify-center"
         style={{ width: size, height: size }}
       >

@@ -8,7 +8,7 @@ import { requestSignIn, selectAccount } from '../../store/account'
 import { colors } from '../../styles'
 import { KcButton, KcIcon, KcListRow, KcRowBadge, KcSectionHeader, KcText } from '../../ui'
 import { ListScreen } from '../components'
-import { AccountPage, SignInPitch } from '../components/account'
+import { AccountPage, SignInIntro } from '../components/account'
 
 import { DeleteAccountSheet } from './components/DeleteAccountSheet'
 import { ProfileDial } from './components/ProfileDial'
@@ -35,7 +35,7 @@ function GuestContent() {
   return (
     <>
       <View className="gap-5 border-b border-divider px-4 py-5">
-        <SignInPitch />
+        <SignInIntro />
         <KcButton
           icon="login"
           title={t('account.signIn.title')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
+import { KcFormScrollView } from '../../ui'
 import { AirplaneNotice, ListScreen, OfflineBanner } from '../components'
 
 import { FeedUrlForm } from './components/FeedUrlForm'
@@ -19,12 +20,12 @@ export default function AddFeedScreen({ route }) {
       {isAirplaneModeOn ? (
         <AirplaneNotice />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" indicatorStyle="white">
+        <KcFormScrollView>
           <View className="w-full max-w-[600px] self-center pb-4">
             <FeedUrlForm initialFeedUrl={route.params?.feedUrl ?? ''} />
             <OpmlActions />
           </View>
-        </ScrollView>
+        </KcFormScrollView>
       )}
     </ListScreen>
   )

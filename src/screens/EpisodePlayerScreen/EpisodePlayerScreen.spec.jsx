@@ -31,7 +31,7 @@ async function renderPlayer({ show = scienceShow } = {}) {
   return { ...app, playTo, player: within(screen.getByTestId('episode-player')) }
 }
 
-const getScrubber = () => screen.getByRole('slider', { name: 'Playback position' })
+const getScrubber = () => screen.getByRole('adjustable', { name: 'Playback position' })
 
 describe('EpisodePlayerScreen', () => {
   it('renders only the scrubber on position updates', async () => {

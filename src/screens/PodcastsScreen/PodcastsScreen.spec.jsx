@@ -22,7 +22,7 @@ async function renderBrowser() {
 async function searchShows(query) {
   fireEvent.changeText(screen.getByPlaceholderText('Show or publisher'), query)
   await act(() => jest.advanceTimersByTimeAsync(1000))
-  return within(screen.getByTestId('show-search-results'))
+  return within(screen.getByTestId('search-results'))
 }
 
 describe('PodcastsScreen', () => {

@@ -74,7 +74,7 @@ describe('Presets', () => {
     await press('button', 'Reorder')
 
     fireEvent(
-      screen.getByRole('slider', { name: `Reorder ${newsStation.name}` }),
+      screen.getByRole('adjustable', { name: `Reorder ${newsStation.name}` }),
       'accessibilityAction',
       { nativeEvent: { actionName: 'increment' } }
     )

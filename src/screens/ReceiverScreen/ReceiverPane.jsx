@@ -1,6 +1,6 @@
 import { usePane } from '../components'
 
-import { Receiver, TabletopDisplay } from './components/arrangements'
+import { Receiver, TabletopDisplay } from './components/receiverLayouts'
 
 /** The permanent pane beside or above the screen stack. */
 export function ReceiverPane() {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 
 import { usePane } from '../components'
 
-import { Receiver, TabletopControls } from './components/arrangements'
+import { Receiver, TabletopControls } from './components/receiverLayouts'
 
 /** The stack's first route: the parts of the receiver that have no pane of their own. */
 export default function ReceiverScreen() {

@@ -39,7 +39,7 @@ describe('ReceiverScreen', () => {
     await renderApp(app)
     layOutTuningControls()
 
-    fireEvent(screen.getByRole('slider', { name: 'Tuning wheel' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Tuning wheel' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' }
     })
     await act(() => advanceTime(400))

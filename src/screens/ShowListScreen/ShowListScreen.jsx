@@ -47,7 +47,7 @@ function FollowedShowGrid({ onDiscover }) {
   return (
     <>
       <OfflineBanner />
-      <ShowGrid testID="followed-grid" shows={shows} marksFollowed={false} />
+      <ShowGrid testID="followed-grid" shows={shows} hasFollowBadge={false} />
     </>
   )
 }

@@ -1,7 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
@@ -10,8 +9,8 @@ import {
   saveCustomStation,
   selectCustomStation
 } from '../../store/stations'
-import { KcButton, KcConfirmSheet, KcText, KcTextField } from '../../ui'
-import { ListScreen, StationPlate } from '../components'
+import { KcButton, KcConfirmSheet, KcFormScrollView, KcText, KcTextField } from '../../ui'
+import { DiscardChangesGuard, ListScreen, StationPlate } from '../components'
 
 const URL_FIELD_PROPS = {
   inputMode: 'url',
@@ -29,7 +28,6 @@ export default function StationEditorScreen({ navigation, route }) {
   const [edits, setEdits] = useState({})
   const [phase, setPhase] = useState('editing') // Then 'invalid' after a refused save, or 'finished'.
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
-  const [blockedAction, setBlockedAction] = useState(null)
 
   const savedFields = {
     name: station?.name ?? '',
@@ -39,8 +37,6 @@ export default function StationEditorScreen({ navigation, route }) {
   const fields = { ...savedFields, ...edits }
   const hasChanges = Object.keys(edits).some((name) => edits[name] !== savedFields[name])
   const validation = customStationFormSchema.safeParse(fields)
-
-  usePreventRemove(hasChanges && phase !== 'finished', ({ data }) => setBlockedAction(data.action))
 
   useEffect(() => {
     if (phase === 'finished') navigation.goBack()
@@ -69,10 +65,7 @@ export default function StationEditorScreen({ navigation, route }) {
 
   return (
     <ListScreen title={t(stationId ? 'radio.editor.editTitle' : 'radio.editor.addTitle')}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-[520px] gap-4 self-center p-5"
-      >
+      <KcFormScrollView contentContainerClassName="w-full max-w-[520px] gap-4 self-center p-5">
         <View className="flex-row items-center gap-4">
           <StationPlate
             station={{ id: stationId ?? '', name: fields.name, logoUrl: station?.logoUrl }}
@@ -102,7 +95,7 @@ export default function StationEditorScreen({ navigation, route }) {
             onPress={() => setIsConfirmingDelete(true)}
           />
         ) : null}
-      </ScrollView>
+      </KcFormScrollView>
       {isConfirmingDelete ? (
         <KcConfirmSheet
           title={t('radio.editor.deleteTitle', { name: savedFields.name })}
@@ -112,15 +105,10 @@ export default function StationEditorScreen({ navigation, route }) {
           onDismiss={() => setIsConfirmingDelete(false)}
         />
       ) : null}
-      {blockedAction ? (
-        <KcConfirmSheet
-          title={t('radio.editor.discardTitle')}
-          message={t('radio.editor.discardMessage')}
-          confirmTitle={t('radio.editor.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      ) : null}
+      <DiscardChangesGuard
+        hasChanges={hasChanges && phase !== 'finished'}
+        message={t('radio.editor.discardMessage')}
+      />
     </ListScreen>
   )
 }

@@ -3,8 +3,7 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsAirplaneModeOn } from '../../store/settings'
-import { gradients } from '../../styles'
-import { KcGradient, KcRowBadge, KcText } from '../../ui'
+import { KcPageHeader, KcRowBadge, KcText } from '../../ui'
 import { AirplaneNotice, ListScreen, OfflineBanner, StationList, useCatalog } from '../components'
 
 /** The stations of one collection, country, region, capital or genre, most popular first. */
@@ -36,8 +35,7 @@ function GroupHeader({ group }) {
   const { kind, title, description, icon, countryCode, stationCount } = group
 
   return (
-    <View className="flex-row items-center gap-4 border-b border-divider px-4 py-5">
-      <KcGradient stops={gradients.pageHeader} />
+    <KcPageHeader className="flex-row items-center gap-4 px-4 py-5">
       <View className="flex-1">
         <KcText variant="overline" tone="overline">
           {`${t(`radio.groupKinds.${kind}`)} · ${t('radio.stationCount', { count: stationCount })}`}
@@ -48,6 +46,6 @@ function GroupHeader({ group }) {
         {description ? <KcText tone="secondary">{description}</KcText> : null}
       </View>
       <KcRowBadge icon={icon} text={countryCode} />
-    </View>
+    </KcPageHeader>
   )
 }

@@ -28,7 +28,7 @@ export function SignOutSheet({ onDismiss }) {
       onDismiss={onDismiss}
     >
       <View className="gap-3 px-5 pt-1">
-        <KcText aria-live="polite" tone="secondary" className="pb-2">
+        <KcText tone="secondary" className="pb-2">
           {hasUnsyncedChanges
             ? t('account.signOut.unsyncedMessage', { count: unsyncedCount })
             : t('account.signOut.confirmMessage')}

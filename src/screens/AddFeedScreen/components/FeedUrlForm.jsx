@@ -8,6 +8,7 @@ import { followShow } from '../../../store/follows'
 import { addShowByFeedUrl } from '../../../store/podcasts'
 import { showNotice } from '../../../store/ui'
 import { KcButton, KcTextField } from '../../../ui'
+import { DiscardChangesGuard } from '../../components'
 import { formatFeedError, getFeedErrorKey } from '../../components/podcasts'
 
 export function FeedUrlForm({ initialFeedUrl }) {
@@ -61,6 +62,10 @@ export function FeedUrlForm({ initialFeedUrl }) {
         title={t('podcasts.addFeed.submit')}
         isLoading={isLoading}
         onPress={handleSubmit}
+      />
+      <DiscardChangesGuard
+        hasChanges={!isLoading && feedUrl.trim() !== initialFeedUrl}
+        message={t('podcasts.addFeed.discardMessage')}
       />
     </View>
   )

@@ -10,7 +10,7 @@ import {
   selectOpmlImport
 } from '../../../store/opml'
 import { MAX_OPML_BYTES, MAX_OPML_FEED_COUNT } from '../../../tools/opml'
-import { KcIcon, KcListRow, KcRowBadge, KcSectionHeader, KcText } from '../../../ui'
+import { KcErrorText, KcIcon, KcListRow, KcRowBadge, KcSectionHeader } from '../../../ui'
 
 const LIMITS = { maxMegabytes: MAX_OPML_BYTES / 1024 / 1024, maxFeedCount: MAX_OPML_FEED_COUNT }
 
@@ -42,18 +42,13 @@ export function OpmlActions() {
         />
       )}
       {fileErrorCode ? (
-        <KcText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          tone="danger"
-          className="px-4 py-3"
-        >
-          {t(
+        <KcErrorText
+          message={t(
             [`podcasts.opml.fileErrors.${fileErrorCode}`, 'podcasts.opml.fileErrors.unreadable'],
             LIMITS
           )}
-        </KcText>
+          className="px-4 py-3"
+        />
       ) : null}
       {followCount > 0 ? (
         <ActionRow

@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { colors, gradients } from '../../../styles'
+import { colors } from '../../../styles'
 import { formatPublicationDate } from '../../../tools/formatEpisode'
-import { KcButton, KcGradient, KcIcon, KcIconButton, KcText } from '../../../ui'
+import { KcButton, KcIcon, KcIconButton, KcPageHeader, KcText } from '../../../ui'
 import { EpisodeDownloadButton } from '../../components/downloads'
 import {
   EpisodeActionSheet,
@@ -23,46 +23,43 @@ export function EpisodeHeader({ episode, show }) {
   const playKey = progress.ratio === null ? 'play' : 'resume'
 
   return (
-    <View className="border-b border-divider">
-      <KcGradient stops={gradients.pageHeader} />
-      <View className="gap-3 p-4">
-        <View className="flex-row items-center gap-4">
-          <EpisodeArtwork episode={episode} show={show} size={80} />
-          <View className="flex-1 gap-0.5">
-            <KcText variant="overline" tone="overline">
-              {formatPublicationDate(episode.publishedAt)}
-            </KcText>
-            {show ? <ShowLink show={show} /> : null}
-            <EpisodeProgress progress={progress} />
-          </View>
+    <KcPageHeader className="gap-3 p-4">
+      <View className="flex-row items-center gap-4">
+        <EpisodeArtwork episode={episode} show={show} size={80} />
+        <View className="flex-1 gap-0.5">
+          <KcText variant="overline" tone="overline">
+            {formatPublicationDate(episode.publishedAt)}
+          </KcText>
+          {show ? <ShowLink show={show} /> : null}
+          <EpisodeProgress progress={progress} />
         </View>
-        <KcText role="heading" variant="title" className="text-left">
-          {episode.title}
-        </KcText>
-        <View className="max-w-[480px] flex-row flex-wrap items-center gap-2.5">
-          <KcButton
-            icon={isPlaying ? 'pause' : 'play'}
-            title={t(`podcasts.episode.${isPlaying ? 'pause' : playKey}`)}
-            className="grow"
-            onPress={togglePlayback}
-          />
-          <EpisodeDownloadButton
-            episode={episode}
-            show={show}
-            className="grow"
-            onManage={() => setIsMenuOpen(true)}
-          />
-          <KcIconButton
-            icon="dots-vertical"
-            label={t('podcasts.episode.options')}
-            onPress={() => setIsMenuOpen(true)}
-          />
-        </View>
+      </View>
+      <KcText role="heading" variant="title" className="text-left">
+        {episode.title}
+      </KcText>
+      <View className="max-w-[480px] flex-row flex-wrap items-center gap-2.5">
+        <KcButton
+          icon={isPlaying ? 'pause' : 'play'}
+          title={t(`podcasts.episode.${isPlaying ? 'pause' : playKey}`)}
+          className="grow"
+          onPress={togglePlayback}
+        />
+        <EpisodeDownloadButton
+          episode={episode}
+          show={show}
+          className="grow"
+          onManage={() => setIsMenuOpen(true)}
+        />
+        <KcIconButton
+          icon="dots-vertical"
+          label={t('podcasts.episode.options')}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </View>
       {isMenuOpen ? (
         <EpisodeActionSheet episodeId={episode.id} onDismiss={() => setIsMenuOpen(false)} />
       ) : null}
-    </View>
+    </KcPageHeader>
   )
 }
 

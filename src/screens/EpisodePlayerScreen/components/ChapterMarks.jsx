@@ -30,7 +30,7 @@ export function ChapterMarks({ width }) {
 
     if (!isLabelled) {
       return (
-        <View key={index} className="pointer-events-none absolute bottom-0" style={{ left: x - 2 }}>
+        <View key={index} className="pointer-events-none absolute bottom-3" style={{ left: x - 2 }}>
           {dot}
         </View>
       )
@@ -43,7 +43,7 @@ export function ChapterMarks({ width }) {
         role="button"
         aria-label={t('podcasts.chapters.row-a11y', values)}
         aria-selected={isCurrent}
-        className="absolute bottom-0 top-0 items-center justify-end active:opacity-60"
+        className="absolute bottom-0 top-0 items-center justify-end pb-3 active:opacity-60"
         style={{ left: x - MIN_TOUCH_SIZE / 2, width: MIN_TOUCH_SIZE }}
         onPress={() => dispatch(seekTo(startSec))}
       >
@@ -60,5 +60,6 @@ export function ChapterMarks({ width }) {
     )
   }
 
-  return <View className="h-8">{marks.map(renderMark)}</View>
+  // The marks reach their touch height by overlapping the top of the scrubber.
+  return <View className="z-10 -mb-3 h-11">{marks.map(renderMark)}</View>
 }

@@ -34,8 +34,9 @@ export function DialSubtitle({ episodeId, showId, showTitle, isCompact }) {
       number: chapterIndex + 1,
       title: chapters[chapterIndex].title
     })
-  const hasRoomForShow = !chapterText || showTitle.length <= MAX_SHOW_TITLE_LENGTH
-  const text = note?.text ?? [hasRoomForShow && showTitle, chapterText].filter(Boolean).join(' · ')
+  const isShowTitleVisible = !chapterText || showTitle.length <= MAX_SHOW_TITLE_LENGTH
+  const text =
+    note?.text ?? [isShowTitleVisible && showTitle, chapterText].filter(Boolean).join(' · ')
 
   function handlePress() {
     if (hasChapters) setIsSheetOpen(true)

@@ -1,9 +1,8 @@
-import { useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectNowPlaying } from '../../../store/player'
-import { KcArtwork, KcGlass, KcText } from '../../../ui'
+import { KcArtwork, KcGlass, KcText, useLayoutSize } from '../../../ui'
 
 import { ChapterMarks } from './ChapterMarks'
 import { DialSubtitle } from './DialSubtitle'
@@ -15,13 +14,8 @@ const MAX_ARTWORK_SIZE = 420
 /** The glass of the player. The artwork takes the height that the texts and the scale leave. */
 export function EpisodeDial({ episodeId, isCompact }) {
   const { title, subtitle, artworkUrl, showId } = useSelector(selectNowPlaying)
-  const [artworkArea, setArtworkArea] = useState({ width: 0, height: 0 })
+  const [artworkArea, handleLayout] = useLayoutSize()
   const artworkSize = Math.floor(Math.min(artworkArea.width, artworkArea.height, MAX_ARTWORK_SIZE))
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A screen that another one covers can report an empty layout.
-    if (layout.width > 0) setArtworkArea({ width: layout.width, height: layout.height })
-  }
 
   return (
     <KcGlass className="grow">

@@ -1,7 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture
+} from 'react-native-gesture-handler'
 import { useDispatch, useSelector } from 'react-redux'
 
 import {
@@ -13,9 +18,7 @@ import {
   skipBy
 } from '../../../store/player'
 import { formatClockTime } from '../../../tools/formatTime'
-import { KcText, KcTickScale } from '../../../ui'
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+import { KcText, KcTickScale, getAdjustableProps } from '../../../ui'
 
 /** The only part of the player that renders on each position update. It seeks on release. */
 export function Scrubber({ width }) {
@@ -30,30 +33,34 @@ export function Scrubber({ width }) {
   const getPositionSec = ({ x }) => Math.min(1, Math.max(0, x / width)) * durationSec
   const handleDrag = (event) => setDraggedPositionSec(getPositionSec(event))
 
+  const handleRelease = (event) => dispatch(seekTo(getPositionSec(event)))
+  const isEnabled = hasDuration && width > 0
+
   const panGesture = usePanGesture({
-    enabled: hasDuration && width > 0,
+    enabled: isEnabled,
     minDistance: 0,
     runOnJS: true,
     onBegin: handleDrag,
     onUpdate: handleDrag,
     onFinalize: (event) => {
-      if (!event.canceled) dispatch(seekTo(getPositionSec(event)))
+      if (!event.canceled) handleRelease(event)
       setDraggedPositionSec(null)
     }
   })
+  // On iOS, a pan fails when the touch ends without a movement.
+  const tapGesture = useTapGesture({ enabled: isEnabled, runOnJS: true, onActivate: handleRelease })
+  const gesture = useCompetingGestures(panGesture, tapGesture)
 
-  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
-    dispatch(skipBy(actionName === 'increment' ? SKIP_FORWARD_SEC : -SKIP_BACKWARD_SEC))
-  }
+  const handleAdjust = (direction) =>
+    dispatch(skipBy(direction > 0 ? SKIP_FORWARD_SEC : -SKIP_BACKWARD_SEC))
 
   const elapsed = formatClockTime(positionSec)
   const total = formatClockTime(durationSec)
 
   return (
-    <GestureDetector gesture={panGesture}>
+    <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
+        {...getAdjustableProps(handleAdjust)}
         aria-label={t('podcasts.player.scrubber-a11y')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSec)}
@@ -61,8 +68,6 @@ export function Scrubber({ width }) {
         aria-valuetext={
           hasDuration ? t('podcasts.player.position-a11y', { elapsed, total }) : elapsed
         }
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
       >
         <KcTickScale width={width} ratio={hasDuration ? positionSec / durationSec : 0} />
         <View className="select-none flex-row justify-between">

@@ -4,12 +4,20 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { retryFailedFeeds, selectOpmlImport, stopOpmlImport } from '../../../store/opml'
-import { gradients } from '../../../styles'
-import { KcButton, KcGradient, KcProgressBar, KcSectionHeader, KcText } from '../../../ui'
+import {
+  KcButton,
+  KcPageHeader,
+  KcProgressBar,
+  KcSectionHeader,
+  KcText,
+  useAnnouncement
+} from '../../../ui'
 
 export function ImportSummary() {
   const { t } = useTranslation()
   const currentImport = useSelector(selectOpmlImport)
+  const statusText = currentImport && t(`podcasts.opml.status.${currentImport.status}`)
+  useAnnouncement(statusText)
   if (!currentImport) return null
 
   const { status, feedCount, followedCount, failures } = currentImport
@@ -17,26 +25,23 @@ export function ImportSummary() {
 
   return (
     <>
-      <View className="border-b border-divider">
-        <KcGradient stops={gradients.pageHeader} />
-        <View className="gap-3 p-4 pt-5">
-          <View className="gap-0.5">
-            <KcText aria-live="polite" variant="overline" tone="overline">
-              {t(`podcasts.opml.status.${status}`)}
-            </KcText>
-            <KcText role="heading" variant="title">
-              {t('podcasts.opml.progress', { followedCount, count: feedCount })}
-            </KcText>
-          </View>
-          <KcProgressBar ratio={processedCount / feedCount} />
-          {status === 'running' ? (
-            <KcText variant="caption" tone="secondary">
-              {t('podcasts.opml.runningHint')}
-            </KcText>
-          ) : null}
-          <ImportButtons status={status} hasFailures={failures.length > 0} />
+      <KcPageHeader className="gap-3 p-4 pt-5">
+        <View className="gap-0.5">
+          <KcText variant="overline" tone="overline">
+            {statusText}
+          </KcText>
+          <KcText role="heading" variant="title">
+            {t('podcasts.opml.progress', { followedCount, count: feedCount })}
+          </KcText>
         </View>
-      </View>
+        <KcProgressBar ratio={processedCount / feedCount} />
+        {status === 'running' ? (
+          <KcText variant="caption" tone="secondary">
+            {t('podcasts.opml.runningHint')}
+          </KcText>
+        ) : null}
+        <ImportButtons status={status} hasFailures={failures.length > 0} />
+      </KcPageHeader>
       {failures.length > 0 ? (
         <KcSectionHeader title={t('podcasts.opml.failureCount', { count: failures.length })} />
       ) : null}

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 
 import { addShowByFeedUrl } from '../../../store/podcasts'
 import { colors } from '../../../styles'
-import { KcArtwork, KcIcon, KcListRow, KcText } from '../../../ui'
+import { KcArtwork, KcErrorText, KcIcon, KcListRow } from '../../../ui'
 import { formatFeedError } from '../../components/podcasts'
 
 /** A result of the external directory. The server reads its feed before its page can open. */
@@ -42,9 +42,7 @@ export function ExternalShowRow({ show }) {
       onPress={openShow}
     >
       {request.errorMessage ? (
-        <KcText role="alert" variant="caption" tone="danger" className="text-left">
-          {request.errorMessage}
-        </KcText>
+        <KcErrorText message={request.errorMessage} className="text-left" />
       ) : null}
     </KcListRow>
   )

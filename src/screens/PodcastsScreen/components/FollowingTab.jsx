@@ -26,7 +26,7 @@ import {
   useFollowedShows
 } from '../../components/podcasts'
 
-const MAX_SHELF_SHOW_COUNT = 12
+const MAX_CAROUSEL_SHOW_COUNT = 12
 const MIN_TALL_PANE_HEIGHT = 700
 
 const refreshAction = refreshFollowedShows()
@@ -56,7 +56,7 @@ export function FollowingTab() {
 
 function LatestEpisodeList() {
   const episodes = useSelector(selectLatestEpisodes)
-  // The shelf of followed shows is usable before any episode has loaded.
+  // The carousel of followed shows is usable before any episode has loaded.
   const resource = useCachedResource({ key: LATEST_EPISODES_KEY, refreshAction, isCached: true })
 
   return (
@@ -67,7 +67,7 @@ function LatestEpisodeList() {
         keyExtractor={(episode) => episode.id}
         renderItem={({ item }) => <LatestEpisodeRow episode={item} />}
         refreshControl={resource.refreshControl}
-        ListHeaderComponent={ShowShelf}
+        ListHeaderComponent={FollowedShowCarousel}
         ListEmptyComponent={NoLatestEpisodes}
       />
     </>
@@ -79,7 +79,7 @@ function LatestEpisodeRow({ episode }) {
   return <EpisodeRow episode={episode} show={show} />
 }
 
-function ShowShelf() {
+function FollowedShowCarousel() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { height, isShort } = usePane()
@@ -103,7 +103,7 @@ function ShowShelf() {
             showsHorizontalScrollIndicator={false}
             contentContainerClassName="px-2.5"
           >
-            {shows.slice(0, MAX_SHELF_SHOW_COUNT).map((show) => (
+            {shows.slice(0, MAX_CAROUSEL_SHOW_COUNT).map((show) => (
               <ShowTile key={show.id} show={show} size={tileSize} hasCaption={false} />
             ))}
           </ScrollView>

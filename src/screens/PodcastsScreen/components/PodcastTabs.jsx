@@ -1,11 +1,10 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { memo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'react-redux'
 
 import { selectFollowedShowIds } from '../../../store/follows'
-import { KcTabBar } from '../../../ui'
+import { TopTabBar } from '../../components'
 import { DirectoryGrid } from '../../components/podcasts'
 
 import { FacetList } from './FacetList'
@@ -33,7 +32,7 @@ export const PodcastTabs = memo(function PodcastTabs() {
       backBehavior="none"
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderTabLayout}
-      tabBar={(props) => <PodcastTabBar {...props} />}
+      tabBar={(props) => <TopTabBar keyPrefix="podcasts.tabs" {...props} />}
     >
       <Tab.Screen name="following" component={FollowingTab} />
       <Tab.Screen name="discover">{() => <DirectoryGrid />}</Tab.Screen>
@@ -42,15 +41,3 @@ export const PodcastTabs = memo(function PodcastTabs() {
     </Tab.Navigator>
   )
 })
-
-function PodcastTabBar({ state, navigation }) {
-  const { t } = useTranslation()
-
-  return (
-    <KcTabBar
-      tabs={state.routes.map(({ name }) => ({ id: name, title: t(`podcasts.tabs.${name}`) }))}
-      selectedId={state.routes[state.index].name}
-      onSelect={(name) => navigation.navigate(name)}
-    />
-  )
-}

@@ -13,15 +13,15 @@ const MIN_EXTERNAL_QUERY_LENGTH = 2
 
 /** Queries an endpoint once `query` has been unchanged for `delayMs`. A null query is skipped. */
 function useDebouncedQuery(endpoint, query, delayMs) {
-  const [settledQuery, setSettledQuery] = useState(null)
+  const [debouncedQuery, setDebouncedQuery] = useState(null)
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledQuery(query), delayMs)
+    const timer = setTimeout(() => setDebouncedQuery(query), delayMs)
     return () => clearTimeout(timer)
   }, [query, delayMs])
 
-  const result = endpoint.useQuery(settledQuery ? { query: settledQuery } : skipToken)
-  const isPending = settledQuery !== query || result.isFetching
+  const result = endpoint.useQuery(debouncedQuery ? { query: debouncedQuery } : skipToken)
+  const isPending = debouncedQuery !== query || result.isFetching
   return { ...result, isPending, hasFailed: result.isError && !isPending }
 }
 

@@ -1,11 +1,10 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 
 import { selectPresetStationIds } from '../../../store/presets'
-import { KcSkeletonRows, KcTabBar } from '../../../ui'
-import { StationList, useCatalog } from '../../components'
+import { KcSkeletonRows } from '../../../ui'
+import { StationList, TopTabBar, useCatalog } from '../../components'
 
 import { CatalogBoundary } from './CatalogBoundary'
 import { CollectionList } from './CollectionList'
@@ -38,7 +37,7 @@ export function RadioTabs() {
       initialRouteName={initialTabName}
       backBehavior="none"
       screenOptions={SCREEN_OPTIONS}
-      tabBar={(props) => <RadioTabBar {...props} />}
+      tabBar={(props) => <TopTabBar keyPrefix="radio.tabs" {...props} />}
     >
       <Tab.Screen name="presets" component={PresetsTab} />
       {CATALOG_TABS.map(({ name, content }) => (
@@ -47,21 +46,6 @@ export function RadioTabs() {
         </Tab.Screen>
       ))}
     </Tab.Navigator>
-  )
-}
-
-function RadioTabBar({ state, navigation }) {
-  const { t } = useTranslation()
-  const tabs = state.routes.map(({ name }) => ({ id: name, title: t(`radio.tabs.${name}`) }))
-
-  function handleSelect(name) {
-    const { key } = state.routes.find((route) => route.name === name)
-    navigation.emit({ type: 'tabPress', target: key })
-    navigation.navigate(name)
-  }
-
-  return (
-    <KcTabBar tabs={tabs} selectedId={state.routes[state.index].name} onSelect={handleSelect} />
   )
 }
 

@@ -24,7 +24,7 @@ export function useNearbyStations() {
   const catalog = useCatalog()
   const navigation = useNavigation()
   const { key } = useRoute()
-  const isChosen = useNavigationState((state) => state.routes[state.index].key === key)
+  const isTabSelected = useNavigationState((state) => state.routes[state.index].key === key)
   const [result, setResult] = useState({ status: 'loading' })
   const [attemptCount, setAttemptCount] = useState(0)
 
@@ -34,27 +34,27 @@ export function useNearbyStations() {
   }, [])
 
   useEffect(() => {
-    if (!isChosen) return
+    if (!isTabSelected) return
 
     let isCurrent = true
     findNearbyStations({ locationProvider, catalog }).then((next) => isCurrent && setResult(next))
     return () => {
       isCurrent = false
     }
-  }, [isChosen, attemptCount, locationProvider, catalog])
+  }, [isTabSelected, attemptCount, locationProvider, catalog])
 
   useEffect(() => {
-    if (isChosen) return navigation.addListener('tabPress', retry)
-  }, [isChosen, navigation, retry])
+    if (isTabSelected) return navigation.addListener('tabPress', retry)
+  }, [isTabSelected, navigation, retry])
 
   // Continues when the user returns from Settings with the permission granted.
   useEffect(() => {
-    if (!isChosen || result.status !== 'denied') return
+    if (!isTabSelected || result.status !== 'denied') return
 
     return appState.subscribe(async (isActive) => {
       if (isActive && (await locationProvider.hasPermission())) retry()
     })
-  }, [isChosen, result.status, appState, locationProvider, retry])
+  }, [isTabSelected, result.status, appState, locationProvider, retry])
 
   return { ...result, retry }
 }

@@ -5,13 +5,12 @@ import { useSelector } from 'react-redux'
 
 import { selectNowPlaying } from '../../../store/player'
 import { colors } from '../../../styles'
-import { KcGlass, KcIcon, KcText } from '../../../ui'
+import { KcGlass, KcIcon, KcText, useAnnouncement, useLayoutSize } from '../../../ui'
 import { useAudioRoute, useOpenSection, usePlaybackNote } from '../../components'
 
 import { DialIndicators } from './DialIndicators'
 import { DialPresets } from './DialPresets'
 import { DialProgress } from './DialProgress'
-import { useLayoutSize } from './useLayoutSize'
 
 // A title of up to this many characters fits one line in the large size.
 const MAX_LARGE_TITLE_LENGTH = 20
@@ -120,13 +119,10 @@ function DialText({ nowPlaying, isCompact }) {
 
 function DialNote({ variant, className }) {
   const note = usePlaybackNote()
+  useAnnouncement(note?.isError && note.text)
 
   return (
-    <View
-      role="status"
-      aria-live={note?.isError ? 'polite' : 'off'}
-      className={`flex-row items-center gap-1.5 ${className}`}
-    >
+    <View role="status" className={`flex-row items-center gap-1.5 ${className}`}>
       {note ? (
         <>
           <KcIcon name={note.icon} size={17} color={note.isError ? colors.heart : colors.glow} />

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { KcMetalButton, KcText } from '../../../ui'
+import { KcMetalButton, KcText, useLayoutSize } from '../../../ui'
 import { useOpenSection } from '../../components'
-
-import { useLayoutSize } from './useLayoutSize'
 
 const MAX_WORDMARK_FONT_SIZE = 19
 // The wordmark is about 8.6 times as wide as its font size.

@@ -5,10 +5,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectNowPlaying, stepPreset } from '../../../store/player'
 import { selectPresetStationIds } from '../../../store/presets'
 import { shadows } from '../../../styles'
-import { KcTuningWheel } from '../../../ui'
+import { KcTuningWheel, useLayoutSize } from '../../../ui'
 import { NowPlayingPlate, useDevice } from '../../components'
 
-import { useLayoutSize } from './useLayoutSize'
 import { usePresetIndex } from './usePresetIndex'
 
 const PLATE_TO_WHEEL_RATIO = 0.76

@@ -6,10 +6,8 @@ import { useSelector } from 'react-redux'
 
 import { selectPlayerStatus } from '../../../store/player'
 import { selectIsForeground } from '../../../store/runtime'
-import { KcVuMeter } from '../../../ui'
+import { KcVuMeter, useLayoutSize } from '../../../ui'
 import { useDevice } from '../../components'
-
-import { useLayoutSize } from './useLayoutSize'
 
 const MAX_HEIGHT_RATIO = 0.3
 

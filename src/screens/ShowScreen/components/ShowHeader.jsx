@@ -3,8 +3,7 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsFollowing, toggleFollow } from '../../../store/follows'
-import { gradients } from '../../../styles'
-import { KcArtwork, KcButton, KcGradient, KcText } from '../../../ui'
+import { KcArtwork, KcButton, KcPageHeader, KcText } from '../../../ui'
 import { usePane } from '../../components'
 import { ShowDownloadButton } from '../../components/downloads'
 
@@ -19,15 +18,6 @@ function useHeaderLayout() {
 
   if (isWide && !isShort) return { isWide, artworkSize: 184 }
   return { isWide, artworkSize: width >= MIN_REGULAR_WIDTH ? 118 : 96 }
-}
-
-function HeaderFrame({ children }) {
-  return (
-    <View className="border-b border-divider">
-      <KcGradient stops={gradients.pageHeader} />
-      <View className="gap-3 p-4">{children}</View>
-    </View>
-  )
 }
 
 export function ShowHeader({ show }) {
@@ -46,7 +36,7 @@ export function ShowHeader({ show }) {
   )
 
   return (
-    <HeaderFrame>
+    <KcPageHeader className="gap-3 p-4">
       <View className={`flex-row gap-4 ${isWide ? 'items-start' : 'items-center'}`}>
         <KcArtwork id={show.id} title={show.title} uri={show.artworkUrl} size={artworkSize} />
         <View className="flex-1 gap-3">
@@ -65,7 +55,7 @@ export function ShowHeader({ show }) {
         </View>
       </View>
       {isWide ? null : details}
-    </HeaderFrame>
+    </KcPageHeader>
   )
 }
 
@@ -90,7 +80,7 @@ export function ShowHeaderSkeleton() {
   const { artworkSize } = useHeaderLayout()
 
   return (
-    <HeaderFrame>
+    <KcPageHeader className="gap-3 p-4">
       <View className="flex-row items-center gap-4">
         <View
           className="rounded-xl bg-raised"
@@ -101,6 +91,6 @@ export function ShowHeaderSkeleton() {
           <View className="h-3 w-1/2 rounded bg-raised" />
         </View>
       </View>
-    </HeaderFrame>
+    </KcPageHeader>
   )
 }

@@ -80,7 +80,7 @@ function MissingShow({ showId }) {
   const navigation = useNavigation()
   const isFollowing = useSelector((state) => selectIsFollowing(state, showId))
 
-  function leaveShow() {
+  function unfollowAndGoBack() {
     if (isFollowing) dispatch(toggleFollow(showId))
     navigation.goBack()
   }
@@ -91,7 +91,7 @@ function MissingShow({ showId }) {
       title={t('podcasts.show.missing')}
       action={{
         title: t(isFollowing ? 'podcasts.follow.unfollow' : 'podcasts.goBack'),
-        onPress: leaveShow
+        onPress: unfollowAndGoBack
       }}
     />
   )

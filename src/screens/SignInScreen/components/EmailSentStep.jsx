@@ -14,7 +14,7 @@ import { AccountPage, InlineError } from '../../components/account'
 
 import { StepHeader } from './StepHeader'
 
-// The server sends five links an hour, which impatient taps would use up.
+// The server sends five links an hour, which repeated taps would exhaust.
 const RESEND_DELAY_SEC = 30
 
 export function EmailSentStep({ request }) {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -13,11 +13,10 @@ import {
 } from '../../../store/account'
 import { KcButton, KcText, KcTextField } from '../../../ui'
 import { useConfig, useDevice } from '../../components'
-import { AccountPage, InlineError, SignInPitch, getErrorKeys } from '../../components/account'
+import { AccountPage, InlineError, SignInIntro, getErrorKeys } from '../../components/account'
 
 import { ProviderButton } from './ProviderButton'
 
-const FORM_TOP_MARGIN = 8
 const SIGN_IN_ACTIONS = { apple: signInWithApple, google: signInWithGoogle }
 
 export function MethodStep() {
@@ -29,26 +28,12 @@ export function MethodStep() {
   const step = useSelector(selectSignInStep)
   const error = useSelector(selectSignInError)
   const [email, setEmail] = useState(expiredAccount?.email ?? '')
-  const pageRef = useRef(null)
-  const emailFieldRef = useRef(null)
-  const emailFormTopRef = useRef(0)
-
-  // The keyboard shrinks the page, and iOS does not scroll the focused field back into view.
-  function revealEmailField() {
-    if (emailFieldRef.current?.isFocused())
-      pageRef.current.scrollTo({ y: emailFormTopRef.current - FORM_TOP_MARGIN })
-  }
 
   const handleSendLink = () => dispatch(sendEmailLink(email))
 
   return (
-    <AccountPage
-      className="gap-5 px-4 pt-5"
-      ref={pageRef}
-      onLayout={revealEmailField}
-      onContentSizeChange={revealEmailField}
-    >
-      {expiredAccount ? <ExpiredPitch email={expiredAccount.email} /> : <SignInPitch />}
+    <AccountPage className="gap-5 px-4 pt-5">
+      {expiredAccount ? <ExpiredSessionIntro email={expiredAccount.email} /> : <SignInIntro />}
       {error && error.step !== 'email' ? <InlineError code={error.code} /> : null}
       {providers.length > 0 ? (
         <View className="gap-3">
@@ -70,12 +55,8 @@ export function MethodStep() {
           </View>
         </View>
       ) : null}
-      <View
-        className="-mt-2 gap-5"
-        onLayout={({ nativeEvent }) => (emailFormTopRef.current = nativeEvent.layout.y)}
-      >
+      <View className="-mt-2 gap-5">
         <KcTextField
-          ref={emailFieldRef}
           label={t('account.signIn.emailLabel')}
           placeholder={t('account.signIn.emailPlaceholder')}
           hint={t('account.signIn.noPassword')}
@@ -101,11 +82,11 @@ export function MethodStep() {
   )
 }
 
-function ExpiredPitch({ email }) {
+function ExpiredSessionIntro({ email }) {
   const { t } = useTranslation()
   const message = email
     ? t('account.signIn.expiredMessageWithEmail', { email })
     : t('account.signIn.expiredMessage')
 
-  return <SignInPitch title={t('account.signIn.expiredTitle')} message={message} />
+  return <SignInIntro title={t('account.signIn.expiredTitle')} message={message} />
 }

@@ -1,20 +1,16 @@
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
 import { gradients } from '../../../styles'
-import { KcGradient } from '../../../ui'
+import { KcFormScrollView, KcGradient } from '../../../ui'
 
 /** A scrolling column of readable width, under the warm light of a page header. */
-export function AccountPage({ className = '', children, ...scrollViewProps }) {
+export function AccountPage({ className = '', children }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="pb-6"
-      {...scrollViewProps}
-    >
+    <KcFormScrollView contentContainerClassName="pb-6">
       <View className="absolute inset-x-0 top-0 h-52">
         <KcGradient stops={gradients.pageHeader} />
       </View>
       <View className={`w-full max-w-[520px] self-center ${className}`}>{children}</View>
-    </ScrollView>
+    </KcFormScrollView>
   )
 }

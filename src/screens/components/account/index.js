@@ -1,4 +1,4 @@
 export * from './AccountPage'
 export * from './DialWindow'
 export * from './InlineError'
-export * from './SignInPitch'
+export * from './SignInIntro'

@@ -23,7 +23,8 @@ const ARTWORK_SIZE = 56
 export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText, disabled }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  // The list can recycle the row for another episode while its menu is open.
+  const [menuEpisodeId, setMenuEpisodeId] = useState(null)
   const { isCurrent, isPlaying, togglePlayback } = useEpisodePlayback(episode.id)
   const progress = useEpisodeProgress(episode)
   const isQueued = useSelector((state) => selectUpNextEpisodeIds(state).includes(episode.id))
@@ -59,7 +60,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText, di
               icon="dots-vertical"
               size={20}
               label={t('podcasts.episode.options-a11y', { title })}
-              onPress={() => setIsMenuOpen(true)}
+              onPress={() => setMenuEpisodeId(episode.id)}
             />
             <KcPlayButton
               icon={isPlaying ? 'pause' : idleIcon}
@@ -70,7 +71,7 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText, di
           </View>
         }
         onPress={() => navigation.navigate('EpisodeNotes', { episodeId: episode.id })}
-        onLongPress={() => setIsMenuOpen(true)}
+        onLongPress={() => setMenuEpisodeId(episode.id)}
       >
         <EpisodeProgress progress={progress}>
           {sizeText ? (
@@ -83,8 +84,8 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, show, sizeText, di
           {isQueued ? <KcIcon name="playlist-play" size={18} color={colors.amber} /> : null}
         </EpisodeProgress>
       </KcListRow>
-      {isMenuOpen ? (
-        <EpisodeActionSheet episodeId={episode.id} onDismiss={() => setIsMenuOpen(false)} />
+      {menuEpisodeId ? (
+        <EpisodeActionSheet episodeId={menuEpisodeId} onDismiss={() => setMenuEpisodeId(null)} />
       ) : null}
     </>
   )

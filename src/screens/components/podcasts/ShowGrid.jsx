@@ -33,7 +33,7 @@ function useGridLayout() {
 }
 
 /** Artwork tiles in as many columns as fit. Other props go to the list. */
-export function ShowGrid({ shows, marksFollowed = true, ...listProps }) {
+export function ShowGrid({ shows, hasFollowBadge = true, ...listProps }) {
   const { columnCount, tileSize } = useGridLayout()
 
   return (
@@ -43,7 +43,7 @@ export function ShowGrid({ shows, marksFollowed = true, ...listProps }) {
       keyExtractor={(show) => show.id}
       contentContainerStyle={{ padding: GRID_PADDING }}
       renderItem={({ item }) => (
-        <ShowTile show={item} size={tileSize} marksFollowed={marksFollowed} />
+        <ShowTile show={item} size={tileSize} hasFollowBadge={hasFollowBadge} />
       )}
       {...listProps}
     />
@@ -54,13 +54,13 @@ export function ShowGrid({ shows, marksFollowed = true, ...listProps }) {
 export const ShowTile = memo(function ShowTile({
   show,
   size,
-  marksFollowed = false,
+  hasFollowBadge = false,
   hasCaption = true
 }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const isMarked = useSelector((state) => marksFollowed && selectIsFollowing(state, show.id))
+  const isBadgeVisible = useSelector((state) => hasFollowBadge && selectIsFollowing(state, show.id))
   const isCached = useSelector((state) => selectShow(state, show.id) !== undefined)
 
   function openShow() {
@@ -72,7 +72,7 @@ export const ShowTile = memo(function ShowTile({
   return (
     <Pressable
       role="button"
-      aria-label={[show.title, show.publisher, isMarked && t('podcasts.follow.following')]
+      aria-label={[show.title, show.publisher, isBadgeVisible && t('podcasts.follow.following')]
         .filter(Boolean)
         .join(', ')}
       className="active:opacity-60"
@@ -81,7 +81,7 @@ export const ShowTile = memo(function ShowTile({
     >
       <View>
         <KcArtwork id={show.id} title={show.title} uri={show.artworkUrl} size={size} />
-        {isMarked ? (
+        {isBadgeVisible ? (
           <View
             className="absolute right-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full bg-amber"
             style={{ boxShadow: shadows.floating }}

@@ -20,7 +20,7 @@ export function useCachedResource({ key, refreshAction, isCached }) {
   const store = useStore()
   const isOnline = useSelector(selectIsOnline)
   const errorCode = useSelector((state) => selectRequest(state, key)?.errorCode)
-  const [isPulled, setIsPulled] = useState(false)
+  const [isRefreshing, setIsRefreshing] = useState(false)
 
   useEffect(() => {
     dispatch(refreshAction)
@@ -32,10 +32,10 @@ export function useCachedResource({ key, refreshAction, isCached }) {
     if (isOnline && isStale) dispatch(refreshAction)
   }, [dispatch, isCached, isOnline, key, refreshAction, store])
 
-  async function handlePull() {
-    setIsPulled(true)
+  async function handleRefresh() {
+    setIsRefreshing(true)
     await dispatch(refreshAction)
-    setIsPulled(false)
+    setIsRefreshing(false)
   }
 
   return {
@@ -43,7 +43,13 @@ export function useCachedResource({ key, refreshAction, isCached }) {
     errorCode,
     refresh: () => dispatch(refreshAction),
     refreshControl: (
-      <RefreshControl refreshing={isPulled} tintColor={colors.amber} onRefresh={handlePull} />
+      <RefreshControl
+        refreshing={isRefreshing}
+        tintColor={colors.amber}
+        colors={[colors.amber]}
+        progressBackgroundColor={colors.raised}
+        onRefresh={handleRefresh}
+      />
     )
   }
 }

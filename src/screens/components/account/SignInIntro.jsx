@@ -17,7 +17,7 @@ const BENEFITS = [
 ]
 
 /** What an account adds, printed on a dial, above a title and a sentence. */
-export function SignInPitch({ title, message }) {
+export function SignInIntro({ title, message }) {
   const { t } = useTranslation()
   const { height } = usePane()
 

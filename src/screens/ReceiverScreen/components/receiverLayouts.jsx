@@ -22,7 +22,7 @@ export function Receiver({ isVisible }) {
 
   if (isWide) {
     return (
-      <Chassis>
+      <ReceiverFrame>
         <View className="grow flex-row gap-4">
           <View className="flex-1 gap-2">
             <ReceiverDial isCompact={isCompact} />
@@ -33,17 +33,17 @@ export function Receiver({ isVisible }) {
             <Controls isCompact={isCompact} />
           </View>
         </View>
-      </Chassis>
+      </ReceiverFrame>
     )
   }
 
   return (
-    <Chassis isCompact={isCompact}>
+    <ReceiverFrame isCompact={isCompact}>
       <ReceiverHeader />
       <ReceiverDial isCompact={isCompact} />
       <VuMeters isVisible={isVisible} />
       <Controls isCompact={isCompact} />
-    </Chassis>
+    </ReceiverFrame>
   )
 }
 
@@ -52,10 +52,10 @@ export function TabletopDisplay() {
   const { height } = useContentArea()
 
   return (
-    <Chassis>
+    <ReceiverFrame>
       <ReceiverDial isCompact={height < MIN_REGULAR_HALF_HEIGHT} />
       <VuMeters isVisible />
-    </Chassis>
+    </ReceiverFrame>
   )
 }
 
@@ -64,10 +64,10 @@ export function TabletopControls() {
   const { height } = useContentArea()
 
   return (
-    <Chassis>
+    <ReceiverFrame>
       <ReceiverHeader />
       <Controls isCompact={height < MIN_REGULAR_HALF_HEIGHT} />
-    </Chassis>
+    </ReceiverFrame>
   )
 }
 
@@ -82,7 +82,7 @@ function Controls({ isCompact }) {
 }
 
 // Scrolls only in a window that is too small for the parts at their minimum sizes.
-function Chassis({ isCompact = true, children }) {
+function ReceiverFrame({ isCompact = true, children }) {
   const insets = useSafeAreaInsets()
   const gap = isCompact ? 7 : 12
 
