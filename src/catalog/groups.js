@@ -1,4 +1,5 @@
 import { i18n } from '../i18n'
+import { compareText } from '../tools/compareText'
 
 import { COLLECTIONS } from './collections'
 import { GENRE_ICONS, REGION_ICONS } from './groupIcons'
@@ -64,12 +65,9 @@ export function describeGroups(kind, stationsByGroupId) {
   return kind === 'collection' ? groups : sortByTitle(groups)
 }
 
-// Each localeCompare call crosses into platform code on Hermes, so normalized keys are compared.
 function sortByTitle(groups) {
   return groups
     .map((group) => ({ group, sortKey: normalizeSearchText(group.title) }))
-    .sort(
-      (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey)
-    )
+    .sort((left, right) => compareText(left.sortKey, right.sortKey))
     .map(({ group }) => group)
 }

@@ -9,7 +9,7 @@ export const MAX_OPML_FEED_COUNT = 2000
  * @property {string} feedUrl As written in the file. The server normalizes and validates it.
  */
 
-export class OpmlError extends Error {
+class OpmlError extends Error {
   /** @param {'not_utf8' | 'not_opml' | 'truncated' | 'no_feeds' | 'too_many_feeds'} code */
   constructor(code, detail, options) {
     super(`parse OPML: ${detail}`, options)

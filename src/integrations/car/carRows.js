@@ -40,12 +40,12 @@ export const createMessageList = (title, messageKey) => ({
 
 export const joinDetails = (...details) => details.filter(Boolean).join(' · ')
 
-export function createStationRow(state, station, detail) {
+export function createStationRow(state, station, subtitlePrefix) {
   const { item, title, subtitle } = createStationMedia(station)
 
   return createItemRow(item, {
     title,
-    subtitle: joinDetails(detail, subtitle),
+    subtitle: joinDetails(subtitlePrefix, subtitle),
     artwork: describeStationArtwork(station, selectIsNetworkAllowed(state)),
     isPlaying: selectCurrentItem(state)?.id === station.id
   })
@@ -62,8 +62,8 @@ export function createShowRow(state, show) {
   )
 }
 
-/** `detail` precedes the date. `artworkUri` is the artwork file of a download. */
-export function createEpisodeRow(state, { episode, show }, { detail, artworkUri } = {}) {
+/** `artworkUri` is the artwork file of a download. */
+export function createEpisodeRow(state, { episode, show }, { subtitlePrefix, artworkUri } = {}) {
   const position = selectEpisodePosition(state, episode.id)
   const { text, ratio } = describeProgress(episode.durationSec, position)
   const artworkUrl = artworkUri ?? show?.artworkUrl
@@ -72,7 +72,7 @@ export function createEpisodeRow(state, { episode, show }, { detail, artworkUri 
     { type: 'episode', id: episode.id },
     {
       title: episode.title,
-      subtitle: joinDetails(detail, formatPublicationDate(episode.publishedAt), text),
+      subtitle: joinDetails(subtitlePrefix, formatPublicationDate(episode.publishedAt), text),
       artwork: show && describeShowArtwork({ ...show, artworkUrl }, selectIsNetworkAllowed(state)),
       isPlaying: selectCurrentItem(state)?.id === episode.id,
       progress: position?.completed ? 1 : (ratio ?? undefined)

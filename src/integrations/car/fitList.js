@@ -54,11 +54,11 @@ function listRows(
     return [...backRows, ...entries.slice(start, end).map((entry) => toRow(entry))]
 
   const rangeRows = splitRange({ start, end, capacity, leafSize: maxRowCount - 1 }).map((range) => {
-    const numbers = `${range[0] + 1}–${range[1]}`
-    const names = `${toRow(entries[range[0]]).title} – ${toRow(entries[range[1] - 1]).title}`
+    const rankRange = `${range[0] + 1}–${range[1]}`
+    const titleRange = `${toRow(entries[range[0]]).title} – ${toRow(entries[range[1] - 1]).title}`
     return createPageRow(
       [...ranges, range],
-      isAlphabetical ? { title: names } : { title: numbers, subtitle: names }
+      isAlphabetical ? { title: titleRange } : { title: rankRange, subtitle: titleRange }
     )
   })
   return [...backRows, ...rangeRows]

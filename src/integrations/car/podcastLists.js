@@ -47,7 +47,7 @@ const loadEpisodes =
 
     const toRow = (entry) =>
       createEpisodeRow(state, entry, {
-        detail: entry.show?.title,
+        subtitlePrefix: entry.show?.title,
         artworkUri: entry.artworkPath && fileSystem.getUri(entry.artworkPath)
       })
     return { title, entries, toRow }

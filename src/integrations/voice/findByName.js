@@ -69,8 +69,8 @@ function rankCandidates(state, candidates) {
 }
 
 /**
- * Resolves the best stations and shows for a spoken name, saved ones first. The catalog must be
- * loaded.
+ * Resolves the best stations and shows for a spoken name, saved ones first. Stations need a loaded
+ * catalog.
  *
  * @returns {Promise<import('./resolveVoiceRequest').Match[]>}
  */

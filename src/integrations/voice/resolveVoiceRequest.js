@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n'
 import { ERROR_KEYS, selectNowPlaying } from '../../store/player'
 import { selectIsNetworkAllowed, selectIsOnline } from '../../store/runtime'
-import { loadCatalog } from '../../store/stations'
+import { loadCatalog, selectCatalogStatus } from '../../store/stations'
 
 import { findByName } from './findByName'
 import { matchGenre } from './matchGenre'
@@ -35,6 +35,11 @@ const findMatches =
     const boundedQuery = query.slice(0, MAX_QUERY_LENGTH)
     const text = extractRequestText(boundedQuery)
 
+    // A podcast can have a name that otherwise means the brief.
+    if (mediaType === 'show' && BRIEF_REQUEST.test(text)) {
+      const showMatches = await dispatch(findByName(boundedQuery, mediaType))
+      if (showMatches.length > 0) return showMatches
+    }
     if (BRIEF_REQUEST.test(text) || (mediaType === 'news' && ['', 'news'].includes(text))) {
       const brief = { target: { type: 'latestBrief' }, title: i18n.t('player.briefTitle') }
       // Without a connection, the device speaks the stored edition.
@@ -80,5 +85,8 @@ export const resolveVoiceRequest = (request) => async (dispatch, getState) => {
   if (!selectIsNetworkAllowed(getState()))
     return describeOutcome('unavailable', ERROR_KEYS.airplaneMode)
   if (!selectIsOnline(getState())) return describeOutcome('unavailable', ERROR_KEYS.noConnection)
+  if (selectCatalogStatus(getState()) === 'failed') {
+    return describeOutcome('unavailable', 'radio.catalogFailed.title')
+  }
   return describeOutcome('notFound', 'integrations.voice.notFound')
 }

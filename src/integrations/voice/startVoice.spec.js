@@ -114,6 +114,12 @@ describe('a spoken name', () => {
     })
   })
 
+  it('is not called unknown when the catalog has failed to load', async () => {
+    const app = await createHeadlessApp({ loadStations: () => Promise.reject(new Error('I/O')) })
+
+    expect((await sendRequest(app, { query: 'Driftwave' })).outcome).toBe('unavailable')
+  })
+
   it('is answered with the airplane message while the switch is on', async () => {
     const app = await createHeadlessApp({ stations })
     await app.dispatch(toggleAirplaneMode())
@@ -174,6 +180,15 @@ describe('a spoken show', () => {
     const { matches } = await sendRequest(app, { query: "O'Hara at sea" })
 
     expect(matches).toMatchObject([{ title: shows[0].title }])
+  })
+
+  it('is not taken for the brief when the listener asks for a podcast', async () => {
+    mswServer.use(...createPodcastHandlers({ shows: [buildShow({ title: 'The Briefing' })] }))
+    const app = await createHeadlessApp({ stations })
+
+    const { matches } = await sendRequest(app, { query: 'The Briefing', mediaType: 'show' })
+
+    expect(matches).toMatchObject([{ type: 'show' }])
   })
 
   it('resumes an unfinished episode', async () => {

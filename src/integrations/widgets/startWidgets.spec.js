@@ -4,9 +4,12 @@ import {
   waitForResult
 } from '../../../test/createHeadlessApp'
 import { advanceTime } from '../../../test/createPlayerTestApp'
+import { buildBrief } from '../../../test/factories/brief'
 import { scienceEpisodes } from '../../../test/factories/podcasts'
 import { buildStations, jazzStation, newsStation } from '../../../test/factories/stations'
-import { stepPreset } from '../../store/player'
+import { createBriefHandlers } from '../../../test/handlers/brief'
+import { mswServer } from '../../../test/mswServer'
+import { playItem, stepPreset } from '../../store/player'
 import { toggleAirplaneMode } from '../../store/settings'
 
 beforeEach(() => jest.useFakeTimers())
@@ -62,6 +65,16 @@ describe('widget snapshot', () => {
     await app.dispatch(stepPreset(1))
 
     expect(getSnapshot(app).statusText).toBe('Loading…')
+  })
+
+  it("draws the brief's own plate for a story", async () => {
+    const brief = buildBrief(new Date().toISOString().slice(0, 10))
+    mswServer.use(...createBriefHandlers([brief]))
+    const app = await createHeadlessApp()
+
+    await waitForResult(app.store.dispatch(playItem({ type: 'brief', id: brief.date })))
+
+    expect(getSnapshot(app).nowPlaying.artwork.initials).toBe('DB')
   })
 
   it('has no remote logo in airplane mode', async () => {

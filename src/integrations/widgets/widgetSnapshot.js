@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { i18n } from '../../i18n'
 import {
   createStationMedia,
+  getArtworkOwner,
   selectIsPlaybackIntended,
   selectNowPlaying,
   selectPlayerErrorKey,
@@ -39,13 +40,10 @@ export const selectWidgetSnapshot = createSelector(
     selectIsNetworkAllowed
   ],
   (nowPlaying, isPlaybackIntended, statusKey, presets, lastStation, isNetworkAllowed) => {
-    function describeMedia({ item, title, subtitle, artworkUrl, showId }) {
-      const artwork = {
-        style: showId ? 'cover' : 'plate',
-        id: showId ?? item.id,
-        title,
-        imageUrl: artworkUrl
-      }
+    function describeMedia(media) {
+      const { item, title, subtitle, artworkUrl, showId } = media
+      const style = showId ? 'cover' : 'plate'
+      const artwork = { ...getArtworkOwner(media), style, imageUrl: artworkUrl }
       return {
         id: item.id,
         title,

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
+import { compareText } from '../../tools/compareText'
 import { LATEST_EPISODES_KEY, selectEpisodes, selectList, selectShows } from '../podcasts'
 import { selectRecord, selectRecords } from '../records'
 
@@ -10,9 +11,6 @@ export const selectFollows = (state) => selectRecords(state, 'follows')
 
 export const selectIsFollowing = (state, showId) =>
   selectRecord(state, 'follows', showId) !== undefined
-
-// Code unit order, because localeCompare calls into Java for each comparison on Android.
-const compareText = (a, b) => Number(a > b) - Number(a < b)
 
 // Sorts after every title.
 const UNKNOWN_SHOW_SORT_KEY = '\uffff'

@@ -44,7 +44,7 @@ export function createStorageWriter({ storage, onWriteFailed }) {
     }
   }
 
-  function requeue(changes) {
+  function requeueChanges(changes) {
     for (const [key, value] of changes) {
       if (!queuedValues.has(key)) queuedValues.set(key, value)
     }
@@ -63,7 +63,7 @@ export function createStorageWriter({ storage, onWriteFailed }) {
       await writeUserData(userChanges)
     } catch {
       isSaved = false
-      requeue(userChanges)
+      requeueChanges(userChanges)
     }
     if (!isSaved && !hasFailed) onWriteFailed()
     hasFailed = !isSaved

@@ -3,7 +3,7 @@ export * from './actions/seekActions'
 export * from './actions/sleepTimerActions'
 export * from './actions/transportActions'
 export { startPlayerListeners } from './listeners'
-export { createStationMedia, selectNowPlaying } from './nowPlaying'
+export { createStationMedia, getArtworkOwner, selectNowPlaying } from './nowPlaying'
 export { ERROR_KEYS } from './playbackErrors'
 export {
   default,

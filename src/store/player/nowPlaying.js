@@ -20,6 +20,13 @@ export function createStationMedia(station) {
   }
 }
 
+/** `{ id, title }`, from which the color and the initials of the media's artwork are derived. */
+export function getArtworkOwner({ item, title, showId, storyId }) {
+  return storyId
+    ? { id: 'brief', title: i18n.t('player.briefTitle') }
+    : { id: showId ?? item.id, title }
+}
+
 /** The station that the player holds, or undefined for another type of item. */
 export function selectCurrentStation(state) {
   const item = selectMedia(state)?.item

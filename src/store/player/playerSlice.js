@@ -53,7 +53,7 @@ function replaceMedia(state, { payload: { media, source, positionSec, durationSe
   setStatus(state, 'loading')
 }
 
-function pause(state, { payload: { reason } }) {
+function applyPause(state, { payload: { reason } }) {
   const wasIntended = isPlaybackIntended(state) || state.isResumePending
   state.isResumePending = reason === 'interruption' && wasIntended
 
@@ -97,7 +97,7 @@ const playerSlice = createSlice({
       .addCase(actions.playbackFailed, (state, { payload: { errorKey } }) =>
         setStatus(state, 'error', errorKey)
       )
-      .addCase(actions.playbackPaused, pause)
+      .addCase(actions.playbackPaused, applyPause)
       .addCase(actions.playbackEnded, (state) => {
         setStatus(state, 'idle')
         state.hasEnded = true

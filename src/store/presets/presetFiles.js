@@ -58,8 +58,8 @@ export const importPresets =
     if (!file) return
 
     const entries = parsePlaylist(file.text)
-    const problem = findFileProblem(file.text, entries)
-    if (problem) return dispatch(showFileNotice(problem))
+    const errorName = findFileError(file.text, entries)
+    if (errorName) return dispatch(showFileNotice(errorName))
     // Without the catalog, every entry would become a custom station.
     if (!(await dispatch(loadCatalog()))) return dispatch(showFileNotice('catalogUnavailable'))
 
@@ -71,7 +71,7 @@ export const importPresets =
     else dispatch(showFileNotice(count > 0 ? 'imported' : 'alreadyImported', { count }))
   }
 
-function findFileProblem(text, entries) {
+function findFileError(text, entries) {
   // UTF-16 read as UTF-8 has null characters, and a legacy code page has replacement characters.
   if (text.includes('\0') || text.includes('\uFFFD')) return 'notUtf8'
   if (detectStreamFormat({ text, contentType: '', url: '' }) === 'hls') return 'isHls'

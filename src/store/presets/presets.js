@@ -58,8 +58,8 @@ export const togglePreset = (stationId) => (dispatch, getState) => {
   }
 
   dispatch(deleteRecord('presets', stationId))
-  const undo = { labelKey: 'general.undo', action: saveRecord('presets', preset) }
-  dispatch(showNotice({ messageKey: 'player.presets.removed', action: undo }))
+  const undoAction = { labelKey: 'general.undo', action: saveRecord('presets', preset) }
+  dispatch(showNotice({ messageKey: 'player.presets.removed', action: undoAction }))
 }
 
 export const movePreset =

@@ -34,14 +34,14 @@ export function startStationsListeners(startListening) {
       COPY_INPUT_SELECTORS.some((selectInput) => selectInput(state) !== selectInput(previousState)),
     effect: (action, { dispatch, getState, extra: { catalog } }) => {
       // A stored copy can differ from the catalog only once a launch, after an update of the app.
-      const shouldCompare = catalogStatusChanged.match(action)
+      const shouldRefreshCopies = catalogStatusChanged.match(action)
       const previousCopies = selectStationCopies(getState())
       const copies = {}
 
       for (const stationId of listReferencedStationIds(getState())) {
         const previousCopy = previousCopies[stationId]
         const copy =
-          previousCopy && !shouldCompare
+          previousCopy && !shouldRefreshCopies
             ? previousCopy
             : updateCopy(previousCopy, catalog.getStation(stationId))
         if (copy) copies[stationId] = copy

@@ -5,7 +5,7 @@ import { i18n } from '../../../i18n'
 import { getPlateColor } from '../../../tools/plateColors'
 import { selectIsNetworkAllowed } from '../../runtime'
 import { SKIP_BACKWARD_SEC, SKIP_FORWARD_SEC } from '../actions/seekActions'
-import { selectCurrentStation } from '../nowPlaying'
+import { getArtworkOwner, selectCurrentStation } from '../nowPlaying'
 import { mediaSelected, plateRendered, playerCleared } from '../playerActions'
 import { selectMedia, selectPlayer } from '../playerSlice'
 
@@ -42,11 +42,9 @@ const selectLockScreen = createSelector(
     }
 )
 
-function describePlate({ item, title, artworkUrl }) {
-  const isStation = item.type === 'station'
-  const name = isStation ? title : i18n.t('player.briefTitle')
-  const color = getPlateColor(isStation ? item.id : 'brief')
-  return { initials: getInitials(name), color, logoUrl: artworkUrl }
+function describePlate(media) {
+  const { id, title } = getArtworkOwner(media)
+  return { initials: getInitials(title), color: getPlateColor(id), logoUrl: media.artworkUrl }
 }
 
 export function startLockScreenListeners(startListening) {

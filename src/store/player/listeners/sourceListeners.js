@@ -67,6 +67,7 @@ export function startSourceListeners(startListening) {
 
 function reopenCurrentItem({ dispatch, getState }) {
   const { media, pendingRequestId, tuningStationId } = selectPlayer(getState())
-  const isLeaving = pendingRequestId || tuningStationId
-  if (selectIsMediaActive(getState()) && !isLeaving) dispatch(requestPlayback(media.item))
+  const isOtherItemRequested = pendingRequestId || tuningStationId
+  if (selectIsMediaActive(getState()) && !isOtherItemRequested)
+    dispatch(requestPlayback(media.item))
 }

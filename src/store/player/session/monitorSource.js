@@ -13,13 +13,13 @@ export function monitorSource({ audioPlayer, signal, startTimeoutMs, onEvent }) 
     let hasPlayed = false
     let isAudible = false
     let isStable = false
-    let timer = startTimeoutMs && setTimeout(() => finish('timeout'), startTimeoutMs)
+    let timer = startTimeoutMs && setTimeout(() => stopMonitoring('timeout'), startTimeoutMs)
 
-    const handleAbort = () => finish('aborted')
+    const handleAbort = () => stopMonitoring('aborted')
     const unsubscribe = audioPlayer.subscribeToSource(handleEvent)
     signal.addEventListener('abort', handleAbort)
 
-    function finish(reason) {
+    function stopMonitoring(reason) {
       clearTimeout(timer)
       unsubscribe()
       signal.removeEventListener('abort', handleAbort)
@@ -32,7 +32,7 @@ export function monitorSource({ audioPlayer, signal, startTimeoutMs, onEvent }) 
     }
 
     function handleEvent(event) {
-      if (event.type === 'ended' || event.type === 'failed') return finish(event.type)
+      if (event.type === 'ended' || event.type === 'failed') return stopMonitoring(event.type)
       if (event.type === 'progress' && !isAudible) return
 
       if (event.type === 'playing' && !isAudible) {
@@ -41,7 +41,7 @@ export function monitorSource({ audioPlayer, signal, startTimeoutMs, onEvent }) 
         restartTimer(() => (isStable = true), STABLE_PLAYBACK_MS)
       } else if (event.type === 'buffering' && isAudible) {
         isAudible = false
-        restartTimer(() => finish('timeout'), STALL_TIMEOUT_MS)
+        restartTimer(() => stopMonitoring('timeout'), STALL_TIMEOUT_MS)
       }
       onEvent(event)
     }

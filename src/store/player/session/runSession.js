@@ -39,8 +39,8 @@ export async function runSession(session, { isResuming }) {
     dispatch(playbackFailed({ errorKey }))
     if (selectIsOnline(getState()) || !isHttpUrl(source.url)) return
 
-    const isNetworkBack = await waitForNetworkChange(session, AUTOMATIC_RESTART_WINDOW_MS)
-    if (!isNetworkBack || signal.aborted) return
+    const isNetworkRestored = await waitForNetworkChange(session, AUTOMATIC_RESTART_WINDOW_MS)
+    if (!isNetworkRestored || signal.aborted) return
 
     dispatch(connectionLost())
     errorKey = await playWithRetries(session, { isResuming: false, hasPlayed: true })
@@ -101,12 +101,12 @@ async function waitForNetworkChange(session, timeoutMs) {
   if (signal.aborted) return false
 
   const isNetworkChanged = await new Promise((resolve) => {
-    const handleStop = () => finish(false)
+    const handleStop = () => stopWaiting(false)
     const timer = setTimeout(handleStop, timeoutMs)
-    const unsubscribe = subscribeToNetworkChange(() => finish(true))
+    const unsubscribe = subscribeToNetworkChange(() => stopWaiting(true))
     signal.addEventListener('abort', handleStop)
 
-    function finish(result) {
+    function stopWaiting(result) {
       clearTimeout(timer)
       unsubscribe()
       signal.removeEventListener('abort', handleStop)
