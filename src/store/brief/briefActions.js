@@ -1,5 +1,5 @@
 import { withTimeout } from '../../tools/withTimeout'
-import { api } from '../apis'
+import { sendQuery } from '../apis'
 import { selectIsOnline } from '../runtime'
 
 import {
@@ -63,9 +63,7 @@ const fetchNewestEdition = () => async (dispatch, getState) => {
 /** Resolves null when the server has no such edition. */
 const fetchEdition = (endpointName, argument) => async (dispatch) => {
   try {
-    return await dispatch(
-      api.endpoints[endpointName].initiate(argument, { subscribe: false, forceRefetch: true })
-    ).unwrap()
+    return await dispatch(sendQuery(endpointName, argument))
   } catch (error) {
     if (error.code === 'not_found') return null
     throw error

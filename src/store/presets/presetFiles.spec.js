@@ -111,6 +111,14 @@ describe('importPresets', () => {
     expect(app.select(selectPresetStationIds)).toEqual([])
   })
 
+  it('accepts exactly 2,000 entries', async () => {
+    const urls = Array.from({ length: 2000 }, (_, index) => `${CUSTOM_URL}/${index}`)
+
+    const app = await importText(urls.join('\n'))
+
+    expect(app.select(selectPresetStationIds)).toHaveLength(2000)
+  })
+
   it('shows no notice when the picker is cancelled', async () => {
     const app = await createPlayerTestApp()
 

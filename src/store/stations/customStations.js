@@ -1,6 +1,8 @@
 import { createAction, createSelector, nanoid, weakMapMemoize } from '@reduxjs/toolkit'
 import { z } from 'zod'
 
+import { normalizeSearchText } from '../../catalog'
+import { compareText } from '../../tools/compareText'
 import { isHttpUrl } from '../../tools/playlists'
 import { deleteRecord, saveRecord, selectRecord, selectRecords } from '../records'
 
@@ -68,6 +70,7 @@ export const selectCustomStations = createSelector(
   (state) => selectRecords(state, 'customStations'),
   (records) =>
     records
-      .map((record) => toStation(record))
-      .sort((first, second) => first.name.localeCompare(second.name))
+      .map((record) => ({ record, sortKey: normalizeSearchText(record.name) }))
+      .sort((first, second) => compareText(first.sortKey, second.sortKey))
+      .map(({ record }) => toStation(record))
 )
