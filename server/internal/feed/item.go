@@ -26,9 +26,9 @@ func convertItem(entry *gofeed.Item, baseURL *url.URL) (Item, bool) {
 	// gofeed fills Item.ITunesExt for RSS only.
 	iTunes := ext.NewITunesItemExtension(entry.Extensions["itunes"])
 
-	item.GUID = toStorableText(strings.TrimSpace(entry.GUID))
+	item.GUID = removeUnstorableBytes(strings.TrimSpace(entry.GUID))
 	notes := findSourceWithText(entry.Content, entry.Description, iTunes.Summary, iTunes.Subtitle)
-	item.NotesHTML = toStorableText(notes[:min(len(notes), maxNotesBytes)])
+	item.NotesHTML = removeUnstorableBytes(notes[:min(len(notes), maxNotesBytes)])
 	item.Summary = richtext.ExtractLine(entry.Description, maxSummaryLength)
 	if item.Summary == "" {
 		item.Summary = richtext.ExtractLine(notes, maxSummaryLength)

@@ -42,6 +42,8 @@ func ParseNews(body []byte, baseURL *url.URL, maxArticleCount int) (News, error)
 		return News{}, err
 	}
 
+	// Article links are published, so a relative one must not inherit the password or the token of the feed.
+	baseURL = RemoveSecrets(baseURL)
 	news := News{Title: cleanTitle(document.Title)}
 	for _, entry := range document.Items {
 		if len(news.Articles) == maxArticleCount {
@@ -69,7 +71,7 @@ func convertArticle(entry *gofeed.Item, baseURL *url.URL) Article {
 }
 
 func extractParagraphs(source string) []string {
-	source = toStorableText(source[:min(len(source), maxArticleBytes)])
+	source = removeUnstorableBytes(source[:min(len(source), maxArticleBytes)])
 
 	var paragraphs []string
 	for _, block := range richtext.Parse(figurePattern.ReplaceAllString(source, "")) {

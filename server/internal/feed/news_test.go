@@ -56,3 +56,14 @@ func TestParseNewsReadsAnArticle(t *testing.T) {
 		})
 	}
 }
+
+func TestParseNewsDoesNotCopyTheFeedsSecretsIntoALink(t *testing.T) {
+	feedURL := &url.URL{Scheme: "https", User: url.UserPassword("user", "secret"), Host: "wire.example", Path: "/feed", RawQuery: "key=secret"}
+
+	news, err := feed.ParseNews([]byte("<rss><channel><item><title>One</title><link>#one</link></item></channel></rss>"), feedURL, 1)
+	if err != nil {
+		t.Fatal(err)
+	}
+
+	assertEqual(t, "https://wire.example/feed#one", news.Articles[0].URL)
+}

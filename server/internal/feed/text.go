@@ -13,7 +13,7 @@ const maxTitleLength = 300
 var titleMarkupPattern = regexp.MustCompile(`(?i)</(?:a|b|cite|code|div|em|i|p|span|strong|su[bp]|u)>|<br\s*/?>`)
 
 func cleanTitle(title string) string {
-	title = toStorableText(title)
+	title = removeUnstorableBytes(title)
 	if titleMarkupPattern.MatchString(title) {
 		return richtext.ExtractLine(title, maxTitleLength)
 	}
@@ -31,7 +31,7 @@ func findSourceWithText(sources ...string) string {
 	return ""
 }
 
-// toStorableText removes what a PostgreSQL text column refuses: NUL and invalid UTF-8.
-func toStorableText(text string) string {
+// removeUnstorableBytes removes what a PostgreSQL text column refuses: NUL and invalid UTF-8.
+func removeUnstorableBytes(text string) string {
 	return strings.ReplaceAll(strings.ToValidUTF8(text, ""), "\x00", "")
 }

@@ -2,23 +2,26 @@ package feed
 
 import (
 	"errors"
+	"fmt"
 	"net/url"
 	"path"
 	"regexp"
 	"strings"
 )
 
-const maxURLBytes = 4096
+const (
+	maxURLBytes         = 4096
+	unsafeURLCharacters = "\"<>\\^`{|}"
+)
 
 // ErrInvalidURL reports text that is not a web address.
 var ErrInvalidURL = errors.New("feed URL is not an http or https address")
 
 var (
 	// Podcast apps register these schemes. They replace the http scheme, or are put before it.
-	appSchemePattern = regexp.MustCompile(`(?i)^(?:feed|itpc|pcast|podcast):(?://)?`)
-	anySchemePattern = regexp.MustCompile(`(?i)^[a-z][a-z0-9+.-]*://`)
-	// An escape, or a character that needs one. A percent sign that starts no escape is such a character.
-	escapeOrUnsafePattern = regexp.MustCompile("%[[:xdigit:]]{2}|[^!-~]|[%\"<>\\\\^`{|}]")
+	appSchemePattern     = regexp.MustCompile(`(?i)^(?:feed|itpc|pcast|podcast):(?://)?`)
+	anySchemePattern     = regexp.MustCompile(`(?i)^[a-z][a-z0-9+.-]*://`)
+	leadingEscapePattern = regexp.MustCompile(`^%[[:xdigit:]]{2}`)
 
 	urlCleaner = strings.NewReplacer("&amp;", "&", "\n", "", "\r", "", "\t", "")
 )
@@ -50,11 +53,12 @@ func NormalizeURL(address string) (string, error) {
 
 // ResolveURL returns reference as an absolute http or https URL, or "" when it is none. baseURL can be nil.
 func ResolveURL(reference string, baseURL *url.URL) string {
-	reference = urlCleaner.Replace(toStorableText(strings.TrimSpace(reference)))
+	reference = urlCleaner.Replace(removeUnstorableBytes(strings.TrimSpace(reference)))
 	if reference == "" || len(reference) > maxURLBytes {
 		return ""
 	}
-	if strings.HasPrefix(reference, "www.") {
+	// Publishers leave out the scheme of their website, which would make it a path under baseURL.
+	if baseURL != nil && strings.HasPrefix(reference, "www.") {
 		reference = "https://" + reference
 	}
 
@@ -74,12 +78,16 @@ func ResolveURL(reference string, baseURL *url.URL) string {
 // EscapeURL percent-encodes the characters that a URL cannot contain, and keeps its escapes as they are.
 // url.URL leaves them in a query, and encodes a path with one anew, which turns "%2B" into "+" and "%2F" into "/".
 func EscapeURL(rawURL string) string {
-	return escapeOrUnsafePattern.ReplaceAllStringFunc(rawURL, func(match string) string {
-		if isEscape := len(match) > 1 && match[0] == '%'; isEscape {
-			return match
+	var escapedURL strings.Builder
+	for index, character := range []byte(rawURL) {
+		isLonePercent := character == '%' && !leadingEscapePattern.MatchString(rawURL[index:])
+		if character <= ' ' || character > '~' || strings.IndexByte(unsafeURLCharacters, character) >= 0 || isLonePercent {
+			fmt.Fprintf(&escapedURL, "%%%02X", character)
+		} else {
+			escapedURL.WriteByte(character)
 		}
-		return url.PathEscape(match)
-	})
+	}
+	return escapedURL.String()
 }
 
 func getFileName(absoluteURL string) string {
@@ -88,4 +96,11 @@ func getFileName(absoluteURL string) string {
 		return ""
 	}
 	return path.Base(parsedURL.Path)
+}
+
+// RemoveSecrets returns a copy of feedURL without the parts that can hold a password or a token: user and query.
+func RemoveSecrets(feedURL *url.URL) *url.URL {
+	publicURL := *feedURL
+	publicURL.User, publicURL.RawQuery = nil, ""
+	return &publicURL
 }

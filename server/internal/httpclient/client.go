@@ -96,7 +96,7 @@ func (c *Client) Get(ctx context.Context, request Request) (Response, error) {
 func (c *Client) send(httpRequest *http.Request, request Request) (Response, error) {
 	httpResponse, err := c.httpClient.Do(httpRequest)
 	if err != nil {
-		return Response{}, removeURL(err)
+		return Response{}, RemoveURL(err)
 	}
 	defer func() { _ = httpResponse.Body.Close() }()
 
@@ -114,7 +114,7 @@ func (c *Client) send(httpRequest *http.Request, request Request) (Response, err
 func newHTTPRequest(ctx context.Context, request Request) (*http.Request, error) {
 	httpRequest, err := http.NewRequestWithContext(ctx, http.MethodGet, request.URL, nil)
 	if err != nil {
-		return nil, fmt.Errorf("parse request URL: %w", removeURL(err))
+		return nil, fmt.Errorf("parse request URL: %w", RemoveURL(err))
 	}
 	for name, value := range map[string]string{
 		"User-Agent":        userAgent,
@@ -161,8 +161,8 @@ func readBody(httpResponse *http.Response, maxBodyBytes int64) ([]byte, error) {
 	return body, nil
 }
 
-// removeURL returns the cause of a *url.Error, whose own message quotes the URL.
-func removeURL(err error) error {
+// RemoveURL returns the cause of a *url.Error, whose own message quotes the URL. err must not be nil.
+func RemoveURL(err error) error {
 	if urlError, ok := errors.AsType[*url.Error](err); ok {
 		err = urlError.Err
 	}

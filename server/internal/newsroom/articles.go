@@ -14,7 +14,6 @@ import (
 )
 
 const (
-	feedAcceptHeader        = "application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8"
 	maxConcurrentFetchCount = 8
 	maxArticlesPerSource    = 100
 	// Three days span a weekend, on which institutional sources publish little.
@@ -24,8 +23,8 @@ const (
 	// Of a feed without any dates, only the first entries can be assumed to be recent.
 	maxUndatedArticleCount = 3
 
-	excerptWordCount  = 40
-	materialWordCount = 700
+	excerptWordCount    = 40
+	maxArticleWordCount = 700
 )
 
 // article is a recent entry of a source.
@@ -58,7 +57,7 @@ func (service *Service) collectArticles(ctx context.Context, now time.Time) []ar
 }
 
 func (service *Service) fetchArticles(ctx context.Context, source source, now time.Time) ([]article, error) {
-	response, err := service.feedClient.Get(ctx, httpclient.Request{URL: source.feedURL, Accept: feedAcceptHeader, MaxBodyBytes: feed.MaxBytes})
+	response, err := service.feedClient.Get(ctx, httpclient.Request{URL: source.feedURL, Accept: feed.AcceptHeader, MaxBodyBytes: feed.MaxBytes})
 	if err != nil {
 		return nil, err
 	}
@@ -90,7 +89,7 @@ func newArticle(entry feed.Article, sourceName string, age time.Duration) articl
 	return article{
 		Report:     brief.Report{URL: entry.URL, Title: entry.Title, Excerpt: joinFirstWords(words, excerptWordCount)},
 		sourceName: sourceName,
-		words:      words[:min(len(words), materialWordCount)],
+		words:      words[:min(len(words), maxArticleWordCount)],
 		age:        age,
 	}
 }

@@ -48,12 +48,9 @@ func (endpoint *endpoint) post(ctx context.Context, path string, request any) ([
 		case <-ctx.Done():
 		}
 	}
-	if urlError, isURLError := errors.AsType[*url.Error](err); isURLError {
-		// Its message quotes the URL, which can hold a key.
-		err = urlError.Err
-	}
 	if err != nil {
-		return nil, fmt.Errorf("POST path=%s: %w", path, err)
+		// The endpoint's URL can hold a key.
+		return nil, fmt.Errorf("POST path=%s: %w", path, httpclient.RemoveURL(err))
 	}
 	return reply, nil
 }

@@ -56,13 +56,13 @@ type chatReply struct {
 // generateScript asks the text endpoint for a script. The model supplies nothing else: no headline, source or link.
 func generateScript(ctx context.Context, textEndpoint *endpoint, lead article) (string, error) {
 	text := strings.Join(lead.words, " ")
-	material, err := json.Marshal(map[string]string{"source": lead.sourceName, "headline": lead.Title, "text": text})
+	articleJSON, err := json.Marshal(map[string]string{"source": lead.sourceName, "headline": lead.Title, "text": text})
 	if err != nil {
 		return "", fmt.Errorf("encode article: %w", err)
 	}
 	body, err := textEndpoint.post(ctx, "chat/completions", chatRequest{
 		Model:          textEndpoint.Model,
-		Messages:       []chatMessage{{Role: "system", Content: scriptInstructions}, {Role: "user", Content: string(material)}},
+		Messages:       []chatMessage{{Role: "system", Content: scriptInstructions}, {Role: "user", Content: string(articleJSON)}},
 		ResponseFormat: json.RawMessage(scriptResponseFormat),
 	})
 	if err != nil {
@@ -102,8 +102,8 @@ func decodeScript(body []byte) (string, error) {
 	return richtext.CleanLine(content.Script, 2*maxScriptLength), nil
 }
 
-// validateScript refuses a script that cannot be spoken in about a minute, or that material does not support.
-func validateScript(script, material string) error {
+// validateScript refuses a script that cannot be spoken in about a minute, or that articleText does not support.
+func validateScript(script, articleText string) error {
 	wordCount := len(strings.Fields(script))
 	switch {
 	case wordCount < minLeadWordCount || wordCount > maxScriptWordCount:
@@ -112,11 +112,11 @@ func validateScript(script, material string) error {
 		return fmt.Errorf("script exceeds maxScriptLength=%d", maxScriptLength)
 	case markupPattern.MatchString(script) || webAddressPattern.MatchString(script):
 		return errors.New("script contains markup or a web address")
-	case countSharedTerms(script, material) < minSharedTermCount:
+	case countSharedTerms(script, articleText) < minSharedTermCount:
 		return fmt.Errorf("script shares fewer than minSharedTermCount=%d terms with the article", minSharedTermCount)
 	}
 
-	knownNumbers := listNumbers(material)
+	knownNumbers := listNumbers(articleText)
 	for _, number := range listNumbers(script) {
 		if !slices.Contains(knownNumbers, number) {
 			return fmt.Errorf("script states number=%s, which the article does not", number)
@@ -125,9 +125,9 @@ func validateScript(script, material string) error {
 	return nil
 }
 
-func countSharedTerms(script, material string) int {
-	materialTerms := listTerms(material)
-	sharedTerms := slices.DeleteFunc(listTerms(script), func(term string) bool { return !slices.Contains(materialTerms, term) })
+func countSharedTerms(script, articleText string) int {
+	articleTerms := listTerms(articleText)
+	sharedTerms := slices.DeleteFunc(listTerms(script), func(term string) bool { return !slices.Contains(articleTerms, term) })
 	slices.Sort(sharedTerms)
 	return len(slices.Compact(sharedTerms))
 }

@@ -43,7 +43,7 @@ func TestAFragmentNamesTheSource(t *testing.T) {
 	expectEqual(t, "Harbour, Daily", f.generateStories(testNow)[0].SourceName)
 }
 
-func TestASourceThatIsDownIsSkipped(t *testing.T) {
+func TestAnUnreachableSourceIsSkipped(t *testing.T) {
 	f := newFixture(t)
 	f.config.FeedURLs = append(f.config.FeedURLs,
 		f.server.ServeStatus("/down.xml", http.StatusServiceUnavailable), f.server.ServeBody("/page", "<!doctype html><p>Moved"))

@@ -70,7 +70,7 @@ func TestAScriptThatTimesOutIsReplacedByAnExtract(t *testing.T) {
 	expectEqual(t, articleText, f.produceStory().SummaryText)
 }
 
-func TestAnOverloadedEndpointIsAskedAgain(t *testing.T) {
+func TestRequestToAnOverloadedEndpointIsRetried(t *testing.T) {
 	f := newFixture(t)
 	var requestCount atomic.Int32
 	f.server.Handle(newsroomtest.ChatPath, func(writer http.ResponseWriter, request *http.Request) {

@@ -19,7 +19,7 @@ var StarterDirectory string
 
 var commentPattern = regexp.MustCompile(`(?:^|\s)#.*`)
 
-// DirectoryEntry is a feed that the operator wants listed.
+// DirectoryEntry is a feed URL and the region to list it under.
 type DirectoryEntry struct {
 	FeedURL string
 	Region  string

@@ -41,7 +41,7 @@ func (result download) getFeedURL() string { return result.urls[len(result.urls)
 // A members' feed often names its public URL in itunes:new-feed-url, and following that would lose the paid episodes.
 func (result download) isOwnURL(feedURL string) bool {
 	requestedURL, permanentURL := result.urls[len(result.urls)-2], result.getFeedURL()
-	return containsFeedURL([]string{requestedURL, permanentURL, removeSecrets(requestedURL), removeSecrets(permanentURL)}, feedURL)
+	return containsFeedURL([]string{requestedURL, permanentURL, getPublicURL(requestedURL), getPublicURL(permanentURL)}, feedURL)
 }
 
 // downloader is safe for concurrent use.
@@ -54,13 +54,13 @@ func newDownloader(client *httpclient.Client) downloader {
 	return downloader{client: client, parseSlots: semaphore.NewWeighted(maxConcurrentParseCount)}
 }
 
-// downloadFeed fetches and parses a feed, and follows its itunes:new-feed-url. known describes the stored version,
+// downloadFeed fetches and parses a feed, and follows its itunes:new-feed-url. storedState describes the stored version,
 // and is zero for an unconditional request. Every error is a *FeedError.
-func (d downloader) downloadFeed(ctx context.Context, feedURL string, known feedState) (download, error) {
+func (d downloader) downloadFeed(ctx context.Context, feedURL string, storedState feedState) (download, error) {
 	ctx, cancel := context.WithTimeout(ctx, downloadTimeout)
 	defer cancel()
 
-	result, err := d.downloadDocument(ctx, feedURL, known)
+	result, err := d.downloadDocument(ctx, feedURL, storedState)
 	if err != nil {
 		return download{}, &FeedError{Code: classifyFailure(err), Cause: err}
 	}
@@ -74,12 +74,12 @@ func (d downloader) downloadFeed(ctx context.Context, feedURL string, known feed
 	return result, nil
 }
 
-func (d downloader) downloadDocument(ctx context.Context, feedURL string, known feedState) (download, error) {
+func (d downloader) downloadDocument(ctx context.Context, feedURL string, storedState feedState) (download, error) {
 	response, err := d.client.Get(ctx, httpclient.Request{
 		URL:          feedURL,
 		Accept:       feed.AcceptHeader,
 		MaxBodyBytes: feed.MaxBytes,
-		Validators:   known.getValidators(),
+		Validators:   storedState.getValidators(),
 	})
 	if err != nil {
 		return download{}, err
@@ -88,9 +88,9 @@ func (d downloader) downloadDocument(ctx context.Context, feedURL string, known 
 	bodyHash := hex.EncodeToString(bodyDigest[:])
 	permanentURL := feed.EscapeURL(response.PermanentURL.String())
 	if response.IsNotModified {
-		return download{isUnchanged: true, validators: known.getValidators(), maxAge: response.MaxAge}, nil
+		return download{isUnchanged: true, validators: storedState.getValidators(), maxAge: response.MaxAge}, nil
 	}
-	if bodyHash == known.BodyHash && permanentURL == feedURL {
+	if bodyHash == storedState.BodyHash && permanentURL == feedURL {
 		return download{isUnchanged: true, validators: response.Validators, maxAge: response.MaxAge}, nil
 	}
 
@@ -140,11 +140,10 @@ func containsFeedURL(feedURLs []string, feedURL string) bool {
 	return slices.ContainsFunc(feedURLs, func(candidate string) bool { return hashFeedURL(candidate) == hashFeedURL(feedURL) })
 }
 
-func removeSecrets(feedURL string) string {
+func getPublicURL(feedURL string) string {
 	parsedURL, err := url.Parse(feedURL)
 	if err != nil {
 		return feedURL
 	}
-	parsedURL.User, parsedURL.RawQuery = nil, ""
-	return parsedURL.String()
+	return feed.RemoveSecrets(parsedURL).String()
 }

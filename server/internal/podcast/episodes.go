@@ -63,7 +63,7 @@ func (service *Service) ListEpisodes(ctx context.Context, showID string, request
 	if err := query.Find(&episodes).Error; err != nil {
 		return Page[Episode]{}, fmt.Errorf("list episodes: %w", err)
 	}
-	return cutPage(episodes, request.Limit, func(episode Episode) sortKey {
+	return buildPage(episodes, request.Limit, func(episode Episode) sortKey {
 		return sortKey{episode.PublishedAt.Unix(), int64(episode.TieRank)}
 	}), nil
 }

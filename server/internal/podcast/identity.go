@@ -41,21 +41,21 @@ var identityRules = []func(episode storedEpisode) identityKey{
 // recognize a new title and audio file, a new title and GUID, and a new scheme or signature in the audio URL.
 var editRules = []func(episode storedEpisode) identityKey{
 	func(episode storedEpisode) identityKey {
-		return identityKey{episode.GUID, formatTime(episode.PublishedAt)}
+		return identityKey{episode.GUID, formatUnixTime(episode.PublishedAt)}
 	},
 	func(episode storedEpisode) identityKey {
-		return identityKey{episode.AudioURL, formatTime(episode.PublishedAt)}
+		return identityKey{episode.AudioURL, formatUnixTime(episode.PublishedAt)}
 	},
 	func(episode storedEpisode) identityKey {
-		return identityKey{feed.GetAudioFileLocation(episode.AudioURL), formatTime(episode.PublishedAt) + " " + episode.Title}
+		return identityKey{feed.GetAudioFileLocation(episode.AudioURL), formatUnixTime(episode.PublishedAt) + " " + episode.Title}
 	},
 }
 
 func (key identityKey) isComplete() bool { return key[0] != "" && key[1] != "" }
 
-func formatTime(instant time.Time) string { return strconv.FormatInt(instant.Unix(), 10) }
+func formatUnixTime(instant time.Time) string { return strconv.FormatInt(instant.Unix(), 10) }
 
-func describeItem(item feed.Item) storedEpisode {
+func convertToStoredEpisode(item feed.Item) storedEpisode {
 	return storedEpisode{GUID: item.GUID, AudioURL: item.AudioURL, Title: item.Title, PublishedAt: item.PublishedAt}
 }
 
@@ -108,7 +108,7 @@ func removeDuplicates(items []feed.Item) []feed.Item {
 	for _, getKey := range identityRules {
 		seenKeys := make(map[identityKey]bool, len(items))
 		items = slices.DeleteFunc(items, func(item feed.Item) bool {
-			key := getKey(describeItem(item))
+			key := getKey(convertToStoredEpisode(item))
 			isDuplicate := key.isComplete() && seenKeys[key]
 			seenKeys[key] = true
 			return isDuplicate
@@ -133,7 +133,7 @@ func matchStoredEpisodes(items []feed.Item, storedEpisodes []storedEpisode) []st
 			}
 		}
 		for index, item := range items {
-			candidate, exists := candidateByKey[getKey(describeItem(item))]
+			candidate, exists := candidateByKey[getKey(convertToStoredEpisode(item))]
 			if exists && matches[index].ID == "" && !matchedIDs[candidate.ID] {
 				matches[index], matchedIDs[candidate.ID] = candidate, true
 			}

@@ -21,7 +21,7 @@ func newItem(guid, audioURL, title string, publishedAt time.Time) feed.Item {
 	return feed.Item{GUID: guid, AudioURL: audioURL, Title: title, PublishedAt: publishedAt}
 }
 
-func describeRows(rows []episodeRow) []storedEpisode {
+func convertToStoredEpisodes(rows []episodeRow) []storedEpisode {
 	storedEpisodes := make([]storedEpisode, len(rows))
 	for index, row := range rows {
 		storedEpisodes[index] = storedEpisode{row.ID, row.GUID, row.AudioURL, row.Title, row.PublishedAt, true, row.ContentHash}
@@ -35,7 +35,7 @@ func buildFirstRows(items ...feed.Item) []episodeRow {
 
 // buildNextRows builds the rows of a version of the feed that is read a day after previousRows.
 func buildNextRows(previousRows []episodeRow, items ...feed.Item) []episodeRow {
-	return buildEpisodeRows("show", items, describeRows(previousRows), friday.AddDate(0, 0, 1))
+	return buildEpisodeRows("show", items, convertToStoredEpisodes(previousRows), friday.AddDate(0, 0, 1))
 }
 
 func getRowTitles(rows []episodeRow) (titles []string) {
@@ -154,7 +154,7 @@ func TestReadingAVersionAgainChangesNothing(t *testing.T) {
 		items := itemsGenerator.Draw(t, "items")
 		rows := buildNextRows(buildFirstRows(itemsGenerator.Draw(t, "previousItems")...), items...)
 
-		changedRows, removedIDs := compareEpisodes(buildNextRows(rows, items...), describeRows(rows))
+		changedRows, removedIDs := compareEpisodes(buildNextRows(rows, items...), convertToStoredEpisodes(rows))
 
 		if len(changedRows) > 0 || len(removedIDs) > 0 {
 			t.Fatalf("changedRows = %+v, removedIDs = %v, expected none", changedRows, removedIDs)

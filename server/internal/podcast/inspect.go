@@ -23,7 +23,7 @@ func InspectURL(ctx context.Context, client *httpclient.Client, address string) 
 		return ShowWithEpisodes{}, err
 	}
 	result = downloader.followMoves(ctx, result)
-	return describeFeed(result.feed, result.getFeedURL()), nil
+	return convertParsedFeed(result.feed, result.getFeedURL()), nil
 }
 
 // InspectDocument is like InspectURL for the content of a feed.
@@ -32,10 +32,10 @@ func InspectDocument(body []byte) (ShowWithEpisodes, error) {
 	if err != nil {
 		return ShowWithEpisodes{}, err
 	}
-	return describeFeed(parsedFeed, ""), nil
+	return convertParsedFeed(parsedFeed, ""), nil
 }
 
-func describeFeed(parsedFeed feed.Feed, feedURL string) ShowWithEpisodes {
+func convertParsedFeed(parsedFeed feed.Feed, feedURL string) ShowWithEpisodes {
 	rows := buildEpisodeRows(inspectedShowID, parsedFeed.Items, nil, time.Now())
 	result := ShowWithEpisodes{Show: mergeShow(Show{ID: inspectedShowID, FeedURL: feedURL}, parsedFeed, len(rows))}
 	for _, row := range rows {

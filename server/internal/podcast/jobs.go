@@ -57,6 +57,19 @@ func (service *Service) enqueueDueFeeds(ctx context.Context) error {
 	return service.queue.InsertMany(ctx, argsList)
 }
 
+// refreshShowIfDue skips a feed whose previous job finished between the query and the insert of enqueueDueFeeds.
+func (service *Service) refreshShowIfDue(ctx context.Context, showID string) error {
+	var dueCount int64
+	err := service.db.WithContext(ctx).Table("feeds").Where("show_id = ? AND next_check_at <= now()", showID).Count(&dueCount).Error
+	if err != nil {
+		return fmt.Errorf("read next_check_at: %w", err)
+	}
+	if dueCount == 0 {
+		return nil
+	}
+	return service.RefreshShow(ctx, showID)
+}
+
 // recordRequests keeps the unlisted ones of shows refreshing. It writes a row at most once a day.
 func (service *Service) recordRequests(ctx context.Context, shows ...Show) error {
 	var showIDs []string
@@ -124,5 +137,5 @@ type refreshWorker struct {
 func (*refreshWorker) Timeout(*river.Job[refreshArgs]) time.Duration { return refreshJobTimeout }
 
 func (worker *refreshWorker) Work(ctx context.Context, job *river.Job[refreshArgs]) error {
-	return worker.service.RefreshShow(ctx, job.Args.ShowID)
+	return worker.service.refreshShowIfDue(ctx, job.Args.ShowID)
 }

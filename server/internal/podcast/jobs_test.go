@@ -92,6 +92,17 @@ func TestFeedThatIsNotDueIsNotEnqueued(t *testing.T) {
 	assertEqual(t, 0, f.countJobs(refreshArgs{}))
 }
 
+func TestJobForAFeedThatWasJustCheckedSendsNoRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	show := f.addShow(f.publish(feedtest.NewDocument(1)))
+	worker := refreshWorker{service: f.service}
+
+	requireNoError(t, worker.Work(t.Context(), &river.Job[refreshArgs]{Args: refreshArgs{ShowID: show.ID}}))
+
+	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
+}
+
 func TestIdleUnlistedShowIsRefreshedOnlyOnceRequestedAgain(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -44,8 +44,8 @@ func parseCursor(cursor string) (sortKey, error) {
 	return key, nil
 }
 
-// cutPage takes the result of a query for limit+1 rows, whose extra row shows that another page exists.
-func cutPage[Row any](rows []Row, limit int, getSortKey func(Row) sortKey) Page[Row] {
+// buildPage takes the result of a query for limit+1 rows, whose extra row shows that another page exists.
+func buildPage[Row any](rows []Row, limit int, getSortKey func(Row) sortKey) Page[Row] {
 	if len(rows) <= limit {
 		return Page[Row]{Rows: rows}
 	}

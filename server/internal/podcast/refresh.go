@@ -34,11 +34,11 @@ func (service *Service) RefreshShow(ctx context.Context, showID string) error {
 		return fmt.Errorf("read feed state: %w", err)
 	}
 
-	known := state
+	conditionalState := state
 	if state.LastParsedAt == nil || time.Since(*state.LastParsedAt) > unconditionalFetchInterval {
-		known = feedState{}
+		conditionalState = feedState{}
 	}
-	result, err := service.downloader.downloadFeed(ctx, show.FeedURL, known)
+	result, err := service.downloader.downloadFeed(ctx, show.FeedURL, conditionalState)
 	if feedError, isFeedError := errors.AsType[*FeedError](err); isFeedError {
 		return service.recordFailure(ctx, show, state.FailureCount+1, feedError)
 	}

@@ -14,7 +14,7 @@ const maxSearchWordLength = 100
 
 var (
 	// Letters whose stroke or ligature Unicode does not decompose.
-	letterFolder = strings.NewReplacer("ø", "o", "ł", "l", "đ", "d", "ð", "d", "ı", "i", "æ", "ae", "œ", "oe", "þ", "th")
+	letterReplacer = strings.NewReplacer("ø", "o", "ł", "l", "đ", "d", "ð", "d", "ı", "i", "æ", "ae", "œ", "oe", "þ", "th")
 	// These scripts put no spaces between words, so each character counts as one.
 	unspacedScripts = []*unicode.RangeTable{unicode.Han, unicode.Hiragana, unicode.Katakana, unicode.Thai}
 	// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and variation selectors.
@@ -56,7 +56,7 @@ func foldText(text string) string {
 		}
 		return character
 	}, cases.Fold().String(norm.NFKD.String(text)))
-	return norm.NFC.String(letterFolder.Replace(text))
+	return norm.NFC.String(letterReplacer.Replace(text))
 }
 
 func truncateWord(word string) string {

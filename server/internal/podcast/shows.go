@@ -69,7 +69,7 @@ func (service *Service) ListShows(ctx context.Context, filter ShowFilter, reques
 	if err := buildShowQuery(service.db.WithContext(ctx), filter, after).Limit(request.Limit + 1).Find(&rows).Error; err != nil {
 		return Page[Show]{}, fmt.Errorf("list shows: %w", err)
 	}
-	rankedPage := cutPage(rows, request.Limit, func(row rankedShow) sortKey { return sortKey{row.MatchRank, row.DirectoryRank} })
+	rankedPage := buildPage(rows, request.Limit, func(row rankedShow) sortKey { return sortKey{row.MatchRank, row.DirectoryRank} })
 	page := Page[Show]{NextCursor: rankedPage.NextCursor}
 	for _, row := range rankedPage.Rows {
 		page.Rows = append(page.Rows, row.Show)
