@@ -67,6 +67,17 @@ test('each kind of bad address gets its own message', async ({ openApp, podcastS
   }
 })
 
+test('leaving asks before it discards a typed address', async ({ openApp }) => {
+  const page = await openApp()
+  await openAddShows(page)
+  await page.getByRole('textbox', { name: 'Feed address' }).fill('https://example.com/feed.xml')
+
+  await getButton(page, 'Back').click()
+  await getButton(page, 'Discard').click()
+
+  await expect(page.getByRole('heading', { name: 'Podcasts' })).toBeVisible()
+})
+
 test('export followed by import restores the same follows', async ({ openApp, podcastServer }) => {
   const [page, otherPage] = [await openApp(), await openApp()]
   await followShow(page, 'Café con Historia')

@@ -68,6 +68,12 @@ test('presets', async ({ openApp }) => {
   await saveScreenshot(page, 'radio/presets-undo')
   await getButton(page, 'Reorder').click()
   await saveScreenshot(page, 'radio/presets-reorder')
+  const handle = page.getByRole('slider', { name: /^Reorder / }).first()
+  const { x, y } = await handle.boundingBox()
+  await handle.hover()
+  await page.mouse.down()
+  await page.mouse.move(x + 22, y + 24 + 90, { steps: 10 })
+  await saveScreenshot(page, 'radio/presets-drag')
 })
 
 test('location denied, offline and airplane mode', async ({ openApp }) => {

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDispatch } from 'react-redux'
 
-import { showNotice } from '../../store/ui'
 import { KcIcon, KcListRow, KcRowBadge, KcSectionHeader, KcText } from '../../ui'
-import { ListScreen, useConfig, useDevice } from '../components'
+import { ListScreen, useConfig, useOpenUrl } from '../components'
 import { AccountPage, DialWindow } from '../components/account'
 
 const UNLIMITED_LINE_COUNT = 0
@@ -26,14 +24,7 @@ const CREDITS = [
 
 export default function AboutScreen() {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
-  const { appVersion } = useConfig()
-  const { linking } = useDevice()
-
-  const handleOpenUrl = (url) =>
-    linking
-      .openUrl(url)
-      .catch(() => dispatch(showNotice({ messageKey: 'account.about.linkFailed' })))
+  const { appVersion, publicUrl } = useConfig()
 
   return (
     <ListScreen title={t('account.about.title')}>
@@ -65,19 +56,32 @@ export default function AboutScreen() {
         {PRIVACY_TOPICS.map(({ name, icon }) => (
           <TopicRow key={name} name={name} icon={icon} />
         ))}
+        <LinkRow
+          name="privacyPolicy"
+          icon="shield-lock-outline"
+          url={`${publicUrl.replace(/\/$/, '')}/privacy`}
+        />
+        <KcSectionHeader title={t('account.about.website')} />
+        <LinkRow name="webBrief" icon="newspaper-variant-outline" url={publicUrl} />
         <KcSectionHeader title={t('account.about.credits')} />
-        {CREDITS.map(({ name, icon, url }) => (
-          <TopicRow
-            key={name}
-            name={name}
-            icon={icon}
-            role="link"
-            accessory={<KcIcon name="open-in-new" size={18} />}
-            onPress={() => handleOpenUrl(url)}
-          />
+        {CREDITS.map((credit) => (
+          <LinkRow key={credit.name} {...credit} />
         ))}
       </AccountPage>
     </ListScreen>
+  )
+}
+
+function LinkRow({ url, ...topicProps }) {
+  const openUrl = useOpenUrl()
+
+  return (
+    <TopicRow
+      role="link"
+      accessory={<KcIcon name="open-in-new" size={18} />}
+      onPress={() => openUrl(url)}
+      {...topicProps}
+    />
   )
 }
 

@@ -7,7 +7,7 @@ import { selectIsAirplaneModeOn } from '../../store/settings'
 import { KcEmptyState, KcSkeletonRows } from '../../ui'
 import { AirplaneNotice, ListScreen } from '../components'
 
-import { AiNote, useHasRoomForAiNote } from './components/AiNote'
+import { AiNote, useIsAiNoteInHeader } from './components/AiNote'
 import { Edition } from './components/Edition'
 import { EditionHeaderSkeleton } from './components/EditionHeader'
 import { useBriefRefresh } from './components/useBriefRefresh'
@@ -20,7 +20,7 @@ const ICON_BY_EMPTY_CAUSE = {
 
 export default function BriefScreen() {
   const { t } = useTranslation()
-  const isNoteInHeader = useHasRoomForAiNote()
+  const isNoteInHeader = useIsAiNoteInHeader()
 
   return (
     <ListScreen title={t('brief.title')} actions={isNoteInHeader ? <AiNote isOnMetal /> : null}>

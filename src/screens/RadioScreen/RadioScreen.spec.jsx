@@ -83,3 +83,32 @@ describe('Presets', () => {
     expect(app.select(selectPresetStationIds)).toEqual([newsStation.id, jazzStation.id])
   })
 })
+
+describe("A station's actions", () => {
+  async function openActionsWithScreenReader() {
+    await openRadioScreen({ presets: [jazzStation] })
+    const row = screen.getByRole('button', { name: new RegExp(`^${jazzStation.name}, `) })
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } })
+    await act(() => advanceTime(100))
+  }
+
+  it('open through a screen reader action', async () => {
+    await openActionsWithScreenReader()
+
+    expect(screen.getByRole('button', { name: 'Copy link' })).toBeOnTheScreen()
+  })
+
+  it('hide the screen behind them from screen readers', async () => {
+    await openActionsWithScreenReader()
+
+    expect(screen.queryByRole('tab', { name: 'Presets' })).toBeNull()
+  })
+
+  it('give the screen back to screen readers when they close', async () => {
+    await openActionsWithScreenReader()
+
+    await press('button', 'Close')
+
+    expect(screen.getByRole('tab', { name: 'Presets' })).toBeOnTheScreen()
+  })
+})

@@ -10,7 +10,7 @@ import { usePane } from '../../components'
 const MIN_HEADER_WIDTH = 390
 
 /** False when the note needs a strip of its own below the header to stay whole. */
-export function useHasRoomForAiNote() {
+export function useIsAiNoteInHeader() {
   const { width } = usePane()
   const { left, right } = useSafeAreaInsets()
   const { fontScale } = useWindowDimensions()

@@ -9,19 +9,16 @@ import {
   selectIsPlaybackIntended,
   selectPlayerStatus
 } from '../../../store/player'
-import { colors, gradients } from '../../../styles'
-import { KcButton, KcGradient, KcIconButton, KcText } from '../../../ui'
+import { colors } from '../../../styles'
+import { KcButton, KcIconButton, KcPageHeader, KcText } from '../../../ui'
 
 import { describeEditionDate } from './describeEditionDate'
 
 function HeaderFrame({ children }) {
   return (
-    <View className="border-b border-divider">
-      <KcGradient stops={gradients.pageHeader} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3 px-4 py-5">
-        {children}
-      </View>
-    </View>
+    <KcPageHeader className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3 px-4 py-5">
+      {children}
+    </KcPageHeader>
   )
 }
 

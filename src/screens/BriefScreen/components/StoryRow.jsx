@@ -6,7 +6,7 @@ import { selectDurationSec, selectPositionSec } from '../../../store/player'
 import { colors } from '../../../styles'
 import { formatClockTime } from '../../../tools/formatTime'
 import { KcIcon, KcListRow, KcPlayButton, KcProgressBar, KcText } from '../../../ui'
-import { useOpenUrl } from '../../components/podcasts'
+import { useOpenUrl } from '../../components'
 
 import { useStoryPlayback } from './useStoryPlayback'
 

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native'
 
 import { splitTimestamps } from '../../../tools/timestamps'
 import { KcText } from '../../../ui'
-import { useOpenUrl } from '../../components/podcasts'
+import { useOpenUrl } from '../../components'
 
 /** Renders the API's note blocks. A link opens in another app; a timestamp calls `onSeek`. */
 export function ShowNotes({ blocks, durationSec, onSeek }) {

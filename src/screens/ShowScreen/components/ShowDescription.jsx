@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import { KcButton, KcText } from '../../../ui'
-import { useOpenUrl } from '../../components/podcasts'
+import { useOpenUrl } from '../../components'
 
 const COLLAPSED_LINE_COUNT = 2
 

@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectIsNetworkAllowed } from '../../../store/runtime'
-import { showNotice } from '../../../store/ui'
-import { useDevice } from '../AppContext'
+import { selectIsNetworkAllowed } from '../../store/runtime'
+import { showNotice } from '../../store/ui'
 
-/** Returns a function that opens a publisher's link in another app, or says why it cannot. */
+import { useDevice } from './AppContext'
+
+/** Returns a function that opens a web page in another app, or says why it cannot. */
 export function useOpenUrl() {
   const dispatch = useDispatch()
   const { linking } = useDevice()
@@ -15,6 +16,6 @@ export function useOpenUrl() {
       dispatch(showNotice({ messageKey: 'general.airplaneModeOn' }))
       return
     }
-    linking.openUrl(url).catch(() => dispatch(showNotice({ messageKey: 'podcasts.linkFailed' })))
+    linking.openUrl(url).catch(() => dispatch(showNotice({ messageKey: 'general.linkFailed' })))
   }
 }
