@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { RESERVED_BYTES, selectDownloadsById } from '../../../store/downloads'
 import { estimateAudioBytes, formatBytes } from '../../../tools/byteSizes'
-import { KcGlass, KcText } from '../../../ui'
+import { KcErrorText, KcGlass, KcText } from '../../../ui'
 
 import { useFreeBytes } from './useFreeBytes'
 
@@ -54,9 +54,7 @@ export function DownloadEstimate({ showId, episodes, count, mode }) {
         </View>
       </KcGlass>
       {warnings.length > 0 ? (
-        <KcText variant="caption" tone="danger" className="text-center">
-          {warnings.join(' ')}
-        </KcText>
+        <KcErrorText message={warnings.join(' ')} className="text-center" />
       ) : null}
     </View>
   )
