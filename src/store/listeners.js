@@ -1,5 +1,4 @@
 import { startAccountListeners } from './account'
-import { startBriefListeners } from './brief'
 import { startChaptersListeners } from './chapters'
 import { startCrashesListeners } from './crashes'
 import { startDownloadRulesListeners } from './downloadRules'
@@ -15,7 +14,6 @@ import { startSyncListeners } from './sync'
 
 export function startAppListeners(startListening) {
   startAccountListeners(startListening)
-  startBriefListeners(startListening)
   startChaptersListeners(startListening)
   startCrashesListeners(startListening)
   startDownloadRulesListeners(startListening)

@@ -4,7 +4,7 @@ import { createSessionSimulator } from '../../../test/device/audioPlayer'
 import { createLevelMeter } from './levelMeter'
 
 const TITLE_POLL_INTERVAL_MS = 2000
-const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '']
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost']
 
 const EVENT_TYPES_BY_ELEMENT_EVENT = {
   playing: 'playing',
@@ -30,7 +30,7 @@ export function createPreviewAudioPlayer({ streamServerUrl }) {
     element = Object.assign(new Audio(), { volume, defaultPlaybackRate: rate })
 
     // Web Audio outputs silence for a stream without CORS headers, which most broadcasters omit.
-    if (LOOPBACK_HOSTS.includes(new URL(url).hostname)) {
+    if (url.startsWith('blob:') || LOOPBACK_HOSTS.includes(new URL(url).hostname)) {
       element.crossOrigin = 'anonymous'
       signal.addEventListener('abort', levelMeter.connect(element))
     }

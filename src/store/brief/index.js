@@ -7,5 +7,3 @@ export {
   selectBriefStories,
   selectSynthesizingStoryId
 } from './briefSlice'
-
-export function startBriefListeners() {}

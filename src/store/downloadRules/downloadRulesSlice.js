@@ -50,7 +50,7 @@ const downloadRulesSlice = createSlice({
       const answeredCreatedAtMs = Date.parse(rule.createdAt)
       updateRuleState(state, rule.showId, { answeredCreatedAtMs, isAccepted, seenEpisodeIds: [] })
     },
-    /** Takes `{ show, episodeIds }`: the episodes that the rule wants now, newest first. */
+    /** Takes `{ show, episodeIds }`: the episodes that the rule selects now, newest first. */
     ruleChecked(state, { payload: { show, episodeIds } }) {
       const previousIds = state.byShowId[show.id]?.seenEpisodeIds ?? []
       const seenEpisodeIds = [...new Set([...episodeIds, ...previousIds])]

@@ -1,13 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 
 import { selectEpisodeDetails } from '../podcasts'
 import { selectIsNetworkAllowed, selectIsOnline, selectNetworkType } from '../runtime'
+import { SHALLOW_EQUAL_RESULT } from '../selectorOptions'
 
 const UNMETERED_NETWORK_TYPES = ['wifi', 'ethernet']
 const UNFINISHED_STATE_ORDER = ['downloading', 'queued', 'failed']
-
-const keepEqualList = { memoizeOptions: { resultEqualityCheck: shallowEqual } }
 
 export const selectDownloadsById = (state) => state.downloads.byEpisodeId
 
@@ -25,7 +23,7 @@ export const selectDownloads = createSelector(selectDownloadsById, (byId) => Obj
 const selectDoneDownloads = createSelector(
   selectDownloads,
   (downloads) => downloads.filter((download) => download.state === 'done'),
-  keepEqualList
+  SHALLOW_EQUAL_RESULT
 )
 
 /** The Downloads that are done, the newest episode first. */
@@ -45,7 +43,7 @@ export const selectUnfinishedDownloads = createSelector(
     downloads
       .filter((download) => download.state !== 'done')
       .sort((a, b) => getStateRank(a) - getStateRank(b) || a.queueIndex - b.queueIndex),
-  keepEqualList
+  SHALLOW_EQUAL_RESULT
 )
 
 export const selectDownloadedBytes = createSelector(selectDoneDownloads, (downloads) =>

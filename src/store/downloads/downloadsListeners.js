@@ -91,13 +91,18 @@ export function startDownloadsListeners(startListening) {
     }
   })
 
-  const leavesFiles = isAnyOf(downloadCompleted, downloadFailed, downloadsRemoved, profileCleared)
+  const canOrphanFiles = isAnyOf(
+    downloadCompleted,
+    downloadFailed,
+    downloadsRemoved,
+    profileCleared
+  )
   startListening({
     predicate(action, state, previousState) {
       const { inUse } = previousState.downloads
       const hasReleasedDeletedFile =
         inUse && inUse !== state.downloads.inUse && !selectDownloadedEpisode(state, inUse.episodeId)
-      return leavesFiles(action) || Boolean(hasReleasedDeletedFile)
+      return canOrphanFiles(action) || Boolean(hasReleasedDeletedFile)
     },
     async effect(action, { dispatch }) {
       await enqueueCleanup(() => dispatch(removeOrphanFiles()))

@@ -17,7 +17,7 @@ function findOrphanNames(state, fileNames) {
   )
 }
 
-/** Removes every file that no download refers to. A file that resists waits for the next call. */
+/** Removes every file that no download refers to. A failed removal is repeated by the next call. */
 export const removeOrphanFiles =
   () =>
   async (dispatch, getState, { device: { fileSystem } }) => {

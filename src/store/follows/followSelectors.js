@@ -1,11 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 
 import { compareText } from '../../tools/compareText'
 import { LATEST_EPISODES_KEY, selectEpisodes, selectList, selectShows } from '../podcasts'
 import { selectRecord, selectRecords } from '../records'
-
-const keepEqualList = { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+import { SHALLOW_EQUAL_RESULT } from '../selectorOptions'
 
 export const selectFollows = (state) => selectRecords(state, 'follows')
 
@@ -25,7 +23,7 @@ export const selectFollowedShowIds = createSelector(
       .map(({ showId }) => ({ showId, sortKey: getSortKey(shows[showId]) }))
       .sort((a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.showId, b.showId))
       .map(({ showId }) => showId),
-  keepEqualList
+  SHALLOW_EQUAL_RESULT
 )
 
 /** The latest episodes of the followed shows, newest first. */
@@ -37,5 +35,5 @@ export const selectLatestEpisodes = createSelector(
       .map((episodeId) => episodes[episodeId])
       .filter((episode) => followedShowIds.has(episode?.showId))
   },
-  keepEqualList
+  SHALLOW_EQUAL_RESULT
 )
