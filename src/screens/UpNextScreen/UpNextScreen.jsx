@@ -1,23 +1,32 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
+import { selectDownloadedEpisode } from '../../store/downloads'
 import { selectEpisodes } from '../../store/podcasts'
+import { selectIsAirplaneModeOn } from '../../store/settings'
 import { moveInUpNext, selectUpNextEpisodeIds } from '../../store/upNext'
 import { formatDuration } from '../../tools/formatEpisode'
 import { KcEmptyState, KcReorderList, KcSectionHeader } from '../../ui'
-import { ListScreen, OfflineBanner, useOpenSection } from '../components'
+import { AirplaneNotice, ListScreen, OfflineBanner, useOpenSection } from '../components'
+import { AirplaneBanner } from '../components/downloads'
 
 import { UpNextRow } from './components/UpNextRow'
+
+// In airplane mode, episodes without a download stay queued but are not listed.
+const selectListedEpisodeIds = (state) =>
+  selectUpNextEpisodeIds(state).filter(
+    (episodeId) => !selectIsAirplaneModeOn(state) || selectDownloadedEpisode(state, episodeId)
+  )
 
 export default function UpNextScreen() {
   const { t } = useTranslation()
   const openSection = useOpenSection()
-  const episodeIds = useSelector(selectUpNextEpisodeIds)
+  const queuedIds = useSelector(selectUpNextEpisodeIds)
 
   return (
     <ListScreen title={t('podcasts.upNext.title')}>
-      {episodeIds.length > 0 ? (
-        <UpNextList episodeIds={episodeIds} />
+      {queuedIds.length > 0 ? (
+        <UpNextList queuedIds={queuedIds} />
       ) : (
         <KcEmptyState
           icon="playlist-play"
@@ -34,10 +43,13 @@ export default function UpNextScreen() {
   )
 }
 
-function UpNextList({ episodeIds }) {
+function UpNextList({ queuedIds }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const episodesById = useSelector(selectEpisodes)
+  const isAirplaneModeOn = useSelector(selectIsAirplaneModeOn)
+  const episodeIds = useSelector(selectListedEpisodeIds, shallowEqual)
+  if (episodeIds.length === 0) return <AirplaneNotice />
   const totalSec = episodeIds.reduce((sum, id) => sum + (episodesById[id]?.durationSec ?? 0), 0)
   const summary = [
     t('podcasts.show.episodeCount', { count: episodeIds.length }),
@@ -46,13 +58,15 @@ function UpNextList({ episodeIds }) {
 
   return (
     <>
-      <OfflineBanner />
+      {isAirplaneModeOn ? <AirplaneBanner /> : <OfflineBanner />}
       <KcSectionHeader title={summary.filter(Boolean).join(' · ')} />
       <KcReorderList
         ids={episodeIds}
         getTitle={(id) => episodesById[id]?.title ?? t('podcasts.episode.unknown')}
         renderRow={(id, handle) => <UpNextRow episodeId={id} handle={handle} />}
-        onMove={({ id, toIndex }) => dispatch(moveInUpNext({ episodeId: id, toIndex }))}
+        onMove={({ id, toIndex }) =>
+          dispatch(moveInUpNext({ episodeId: id, toIndex: queuedIds.indexOf(episodeIds[toIndex]) }))
+        }
       />
     </>
   )

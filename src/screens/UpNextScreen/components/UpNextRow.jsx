@@ -2,11 +2,9 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectDownloadedEpisode } from '../../../store/downloads'
 import { refreshEpisodeDetails } from '../../../store/podcasts'
 import { selectEpisodePosition } from '../../../store/positions'
 import { selectIsOnline } from '../../../store/runtime'
-import { selectIsAirplaneModeOn } from '../../../store/settings'
 import { describeProgress } from '../../../tools/formatEpisode'
 import { KcArtwork, KcIconButton, KcListRow } from '../../../ui'
 import { useEpisodeArtworkUri } from '../../components/downloads'
@@ -21,9 +19,6 @@ export function UpNextRow({ episodeId, handle }) {
   const { isCurrent, togglePlayback } = useEpisodePlayback(episodeId)
   const artworkUri = useEpisodeArtworkUri({ episode, show })
   const position = useSelector((state) => selectEpisodePosition(state, episodeId))
-  const isBlocked = useSelector(
-    (state) => selectIsAirplaneModeOn(state) && !selectDownloadedEpisode(state, episodeId)
-  )
   const needsLoad = useSelector(selectIsOnline) && !episode
 
   // Full storage evicts the whole cache, including queued episodes.
@@ -32,9 +27,7 @@ export function UpNextRow({ episodeId, handle }) {
   }, [dispatch, episodeId, needsLoad])
 
   const title = episode?.title ?? t('podcasts.episode.unknown')
-  const status = isBlocked
-    ? t('podcasts.episode.notDownloaded')
-    : describeProgress(episode?.durationSec ?? 0, position).text
+  const status = describeProgress(episode?.durationSec ?? 0, position).text
 
   return (
     <>
@@ -42,7 +35,6 @@ export function UpNextRow({ episodeId, handle }) {
         title={title}
         subtitle={[status, show?.title].filter(Boolean).join(' · ') || ' '}
         isActive={isCurrent}
-        isDimmed={isBlocked}
         leading={<KcArtwork id={show?.id ?? episodeId} uri={artworkUri} />}
         trailing={
           <>
