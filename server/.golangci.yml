@@ -44,6 +44,10 @@ linters:
               desc: The binary contains no test code.
             - pkg: kilocycle.app/server/internal/feed/feedtest
               desc: The binary contains no test code.
+            - pkg: kilocycle.app/server/internal/expect
+              desc: The binary contains no test code.
+            - pkg: kilocycle.app/server/internal/newsroom/newsroomtest
+              desc: The binary contains no test code.
             - pkg: kilocycle.app/server/internal/propertytest
               desc: The binary contains no test code.
             - pkg: kilocycle.app/server/internal/identity/identitytest

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/httpapi/apigen"
 	"kilocycle.app/server/internal/newsroom/newsroomtest"
@@ -32,7 +33,7 @@ func (d *deployment) startNewsroomMocks(articleCount int) *feedtest.Publisher {
 
 func (r *replica) waitForBrief() apigen.Brief {
 	r.tb.Helper()
-	waitUntil(r.tb, "an edition is published", func() bool { return databasetest.CountRows(r.tb, r.db, "brief_editions") > 0 })
+	expect.WaitUntil(r.tb, "an edition is published", func() bool { return databasetest.CountRows(r.tb, r.db, "brief_editions") > 0 })
 	return fetchJSON[apigen.Brief](r, call{route: "GET /brief/today"})
 }
 
@@ -89,7 +90,7 @@ func TestACrashDuringGenerationDoesNotBlockTheEdition(t *testing.T) {
 		<-request.Context().Done()
 	})
 	crashedReplica := d.startReplica()
-	waitUntil(t, "generation starts", func() bool { return len(server.ListRequests(newsroomtest.SpeechPath)) > 0 })
+	expect.WaitUntil(t, "generation starts", func() bool { return len(server.ListRequests(newsroomtest.SpeechPath)) > 0 })
 	_ = crashedReplica.stop(syscall.SIGKILL)
 	server.Handle(newsroomtest.SpeechPath, newsroomtest.HandleSpeech)
 	// The next replica would otherwise wait for the crashed one's leadership to expire.

@@ -14,6 +14,8 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+
+	"kilocycle.app/server/internal/expect"
 )
 
 // cluster is a PostgreSQL server of the test's own. It listens only on a socket in its directory.
@@ -57,7 +59,7 @@ func (c *cluster) start() {
 	if err := c.process.Start(); err != nil {
 		c.t.Fatal(err)
 	}
-	waitUntil(c.t, "PostgreSQL accepts connections", func() bool {
+	expect.WaitUntil(c.t, "PostgreSQL accepts connections", func() bool {
 		connection, err := pgx.Connect(c.t.Context(), c.url)
 		return err == nil && connection.Close(c.t.Context()) == nil
 	})

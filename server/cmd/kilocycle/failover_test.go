@@ -15,6 +15,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/httpapi/apigen"
 )
 
@@ -46,7 +47,7 @@ func (load *syncLoad) runDevice(ctx context.Context, deviceIndex int) {
 			load.acknowledgedKeys.Store(key, true)
 			load.acknowledgedCounts[replicaIndex].Add(1)
 		} else {
-			time.Sleep(pollInterval)
+			time.Sleep(pushRetryDelay)
 		}
 	}
 }
@@ -55,7 +56,7 @@ func (load *syncLoad) waitForPushes(t *testing.T, replicaIndexes ...int) {
 	t.Helper()
 	for _, index := range replicaIndexes {
 		expectedCount := load.acknowledgedCounts[index].Load() + pushesPerPhase
-		waitUntil(t, fmt.Sprintf("replica %d acknowledges pushes", index), func() bool {
+		expect.WaitUntil(t, fmt.Sprintf("replica %d acknowledges pushes", index), func() bool {
 			return load.acknowledgedCounts[index].Load() >= expectedCount
 		})
 	}
@@ -118,7 +119,7 @@ func TestNoAcknowledgedChangeIsLostWhenAReplicaAndPostgreSQLCrash(t *testing.T) 
 	}
 	db := databasetest.Connect(t, postgres.url)
 	databasetest.Exec(t, db, "INSERT INTO river_job (kind, args, max_attempts, metadata) VALUES ('cleanup', '{}', 1, '{\"probe\":true}')")
-	waitUntil(t, "a replica works a new job", func() bool {
+	expect.WaitUntil(t, "a replica works a new job", func() bool {
 		return db.Exec("SELECT FROM river_job WHERE metadata->>'probe' = 'true' AND attempt > 0").RowsAffected > 0
 	})
 }

@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/identity/identitytest"
 	"kilocycle.app/server/internal/mailer/mailertest"
 )
@@ -24,8 +25,8 @@ const (
 	// real process, with the race detector and without a separate build.
 	runMainVariable = "KILOCYCLE_TEST_RUN_MAIN"
 	testSigningKey  = "0123456789abcdef0123456789abcdef"
-	waitTimeout     = 2 * time.Minute
-	pollInterval    = 10 * time.Millisecond
+	responseTimeout = 2 * time.Minute
+	pushRetryDelay  = 10 * time.Millisecond
 )
 
 var listenAddressPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
@@ -127,7 +128,7 @@ func (d *deployment) startReplica() *replica {
 			d.tb.Errorf("end of the server's log:\n%s", log[max(0, len(log)-4000):])
 		}
 	})
-	waitUntil(d.tb, "the server listens", func() bool {
+	expect.WaitUntil(d.tb, "the server listens", func() bool {
 		if strings.HasPrefix(r.log.String(), "kilocycle: ") {
 			d.tb.Fatal("the server did not start")
 		}
@@ -160,13 +161,4 @@ func (b *lockedBuffer) String() string {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.buffer.String()
-}
-
-func waitUntil(tb testing.TB, description string, isSatisfied func() bool) {
-	tb.Helper()
-	for deadline := time.Now().Add(waitTimeout); !isSatisfied(); time.Sleep(pollInterval) {
-		if time.Now().After(deadline) {
-			tb.Fatalf("timeout=%s elapsed before %s", waitTimeout, description)
-		}
-	}
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/google/go-cmp/cmp"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/httpapi/apigen"
 )
@@ -41,7 +42,7 @@ func (r *replica) addShow(document feedtest.Document) apigen.Show {
 func (r *replica) waitForListedShow(query string) apigen.Show {
 	r.tb.Helper()
 	var shows []apigen.Show
-	waitUntil(r.tb, "a show is listed", func() bool {
+	expect.WaitUntil(r.tb, "a show is listed", func() bool {
 		shows = fetchJSON[apigen.ShowPage](r, call{route: "GET /shows?" + query}).Shows
 		return len(shows) > 0
 	})
@@ -163,7 +164,7 @@ func TestAddedFeedURLIsNeverLogged(t *testing.T) {
 	show := fetchJSON[apigen.Show](r, buildAddShowCall(publisher.ServeBody("/secret", feedtest.NewDocument(1).String())))
 	publisher.ServeStatus("/secret", http.StatusForbidden)
 
-	waitUntil(t, "a refresh fails", func() bool { return strings.Contains(r.log.String(), "feed check failed") })
+	expect.WaitUntil(t, "a refresh fails", func() bool { return strings.Contains(r.log.String(), "feed check failed") })
 
 	if log := r.log.String(); strings.Contains(log, "secret") || strings.Contains(log, show.ID) {
 		t.Error("the log contains the feed URL or the show id")

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 )
 
 func TestServeNamesAnInvalidSetting(t *testing.T) {
@@ -60,12 +61,12 @@ func TestSIGTERMLetsARunningRequestFinish(t *testing.T) {
 		blocked, _ := r.trySend(call{route: "POST /auth/nonce"})
 		statuses <- blocked.status
 	}()
-	waitUntil(t, "the request waits for the lock", func() bool {
+	expect.WaitUntil(t, "the request waits for the lock", func() bool {
 		return r.db.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'INSERT%'").RowsAffected > 0
 	})
 	exitErrors := make(chan error)
 	go func() { exitErrors <- r.stop(syscall.SIGTERM) }()
-	waitUntil(t, "the server refuses new connections", func() bool {
+	expect.WaitUntil(t, "the server refuses new connections", func() bool {
 		_, err := r.trySend(call{route: "GET /healthz"})
 		return err != nil
 	})
@@ -86,7 +87,7 @@ func TestInternalErrorIsLoggedAndNotSent(t *testing.T) {
 	if strings.Contains(failure.Message, "crash_reports") {
 		t.Errorf("message = %q", failure.Message)
 	}
-	waitUntil(t, "the log has the cause", func() bool { return strings.Contains(r.log.String(), "store crash report") })
+	expect.WaitUntil(t, "the log has the cause", func() bool { return strings.Contains(r.log.String(), "store crash report") })
 }
 
 func TestUnchangedReplyIsNotSentAgain(t *testing.T) {

@@ -87,7 +87,9 @@ func (service *Service) SendEmailLink(ctx context.Context, request EmailLinkRequ
 		return EmailLinkReceipt{}, err
 	}
 	if err := service.mailer.Send(ctx, message); err != nil {
-		return EmailLinkReceipt{}, fmt.Errorf("%w: %w", ErrMailUnavailable, err)
+		// Retries during an SMTP outage must not lock the address out for an hour. The limit per IP still bounds them.
+		refundErr := service.limiter.Refund(context.WithoutCancel(ctx), mailsPerAddressRule, email)
+		return EmailLinkReceipt{}, fmt.Errorf("%w: %w", ErrMailUnavailable, errors.Join(err, refundErr))
 	}
 	return receipt, nil
 }

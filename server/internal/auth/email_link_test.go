@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/mailer/mailertest"
 	"kilocycle.app/server/internal/ratelimit"
 )
 
@@ -124,6 +125,14 @@ func TestSixthMailToAnAddressIsRefused(t *testing.T) {
 
 	if !isExceeded || exceeded.Rule.Window != time.Hour {
 		t.Errorf("error = %v, expected the hourly limit", exceeded)
+	}
+}
+
+func TestUnsentMailsDoNotCountTowardsTheAddressLimit(t *testing.T) {
+	f := newFixture(t)
+
+	for range mailsPerAddressRule.Limit + 1 {
+		expectError(t, f.sendLink(mailertest.RefusedAddress), ErrMailUnavailable)
 	}
 }
 

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"testing"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
@@ -15,14 +16,14 @@ func TestParseReadsPodloveChaptersInOrder(t *testing.T) {
 		<psc:chapter start="later" title="Invalid"/>
 	</psc:chapters>`)
 
-	assertEqual(t, []feed.Chapter{{StartSec: 0, Title: "First"}, {StartSec: 3723.5, Title: "Last"}}, item.Chapters)
+	expect.Equal(t, []feed.Chapter{{StartSec: 0, Title: "First"}, {StartSec: 3723.5, Title: "Last"}}, item.Chapters)
 }
 
 func TestParseFindsTheChapterFileUnderTheOlderNamespace(t *testing.T) {
 	item := parseItem(t, feedtest.Item{AudioURL: "1.mp3", ExtraXML: `<podcast:chapters url="1.json"
 		xmlns:podcast="https://github.com/Podcastindex-org/podcast-namespace/blob/main/docs/1.0.md"/>`})
 
-	assertEqual(t, "https://example.com/podcast/1.json", item.ChaptersURL)
+	expect.Equal(t, "https://example.com/podcast/1.json", item.ChaptersURL)
 }
 
 func TestParseChapterFileKeepsTheListedChapters(t *testing.T) {
@@ -38,7 +39,7 @@ func TestParseChapterFileKeepsTheListedChapters(t *testing.T) {
 		t.Fatal(err)
 	}
 
-	assertEqual(t, []feed.Chapter{{StartSec: 0, Title: "Intro"}, {StartSec: 90.5, Title: "Q&A"}}, chapters)
+	expect.Equal(t, []feed.Chapter{{StartSec: 0, Title: "Intro"}, {StartSec: 90.5, Title: "Q&A"}}, chapters)
 }
 
 func TestParseChapterFileSkipsOnlyTheMalformedEntries(t *testing.T) {
@@ -51,7 +52,7 @@ func TestParseChapterFileSkipsOnlyTheMalformedEntries(t *testing.T) {
 		t.Fatal(err)
 	}
 
-	assertEqual(t, []feed.Chapter{{StartSec: 90, Title: "Clock time"}}, chapters)
+	expect.Equal(t, []feed.Chapter{{StartSec: 90, Title: "Clock time"}}, chapters)
 }
 
 func FuzzParseChapterFile(f *testing.F) {

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
@@ -39,7 +40,7 @@ func TestParseAgreesWithCorpus(t *testing.T) {
 			if expected.Newest.Title == "" {
 				actual.Newest.Title = "" // An untitled item gets a derived title, which the corpus does not record.
 			}
-			assertEqual(t, expected, actual)
+			expect.Equal(t, expected, actual)
 		})
 	}
 }

@@ -55,9 +55,11 @@ var (
 func parsePublicationTime(entry *gofeed.Item) time.Time {
 	// Fields also splits on no-break spaces, which \s does not match.
 	text := strings.Join(strings.Fields(strings.ToLower(cmp.Or(entry.Published, entry.Updated))), " ")
-	gofeedDate := *cmp.Or(entry.PublishedParsed, entry.UpdatedParsed, &time.Time{})
-
-	date := cmp.Or(parseDate(text, dayMonthYearPattern), parseDate(text, monthDayYearPattern), gofeedDate, parseDate(text, yearMonthDayPattern))
+	date := parseDate(text, dayMonthYearPattern)
+	if date.IsZero() {
+		gofeedDate := *cmp.Or(entry.PublishedParsed, entry.UpdatedParsed, &time.Time{})
+		date = cmp.Or(parseDate(text, monthDayYearPattern), gofeedDate, parseDate(text, yearMonthDayPattern))
+	}
 	if date.Year() < minYear {
 		return time.Time{}
 	}

@@ -12,6 +12,7 @@ import (
 	"golang.org/x/text/encoding/unicode"
 	"pgregory.net/rapid"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/propertytest"
@@ -28,7 +29,7 @@ func TestParseReadsTheChannel(t *testing.T) {
 		<itunes:category text="Science"/>
 		<itunes:new-feed-url>https://new.example.com/feed</itunes:new-feed-url>`}.String())
 
-	assertEqual(t, feed.Feed{
+	expect.Equal(t, feed.Feed{
 		Title:       "Slow Tides",
 		Publisher:   "Harbour Audio",
 		Category:    "Science",
@@ -50,7 +51,7 @@ func TestParseNormalizesTheCategory(t *testing.T) {
 	}
 	for xml, expected := range expectedByXML {
 		t.Run(expected, func(t *testing.T) {
-			assertEqual(t, expected, parseFeed(t, feedtest.Document{ExtraXML: xml}.String()).Category)
+			expect.Equal(t, expected, parseFeed(t, feedtest.Document{ExtraXML: xml}.String()).Category)
 		})
 	}
 }
@@ -63,7 +64,7 @@ func TestParseReadsAtom(t *testing.T) {
 			<link rel="enclosure" type="audio/mpeg" length="720000" href="one.mp3"/>
 		</entry></feed>`).Items
 
-	assertEqual(t, []feed.Item{{
+	expect.Equal(t, []feed.Item{{
 		GUID: "a", Title: "One", AudioURL: "https://example.com/podcast/one.mp3", AudioType: "audio/mpeg",
 		AudioBytes: 720000, DurationSec: 90, PublishedAt: parseTime(t, "2024-03-01T09:00:00Z"),
 	}}, items)
@@ -89,7 +90,7 @@ func TestParseHonorsTheEncoding(t *testing.T) {
 				t.Fatal(err)
 			}
 
-			assertEqual(t, test.title, parseFeed(t, document).Title)
+			expect.Equal(t, test.title, parseFeed(t, document).Title)
 		})
 	}
 }
@@ -105,7 +106,7 @@ func TestParseToleratesCommonSyntaxErrors(t *testing.T) {
 	}
 	for titleXML, expected := range expectedByTitleXML {
 		t.Run(expected, func(t *testing.T) {
-			assertEqual(t, expected, parseFeed(t, "\n<rss><channel><title>"+titleXML+"</title></channel></rss>").Title)
+			expect.Equal(t, expected, parseFeed(t, "\n<rss><channel><title>"+titleXML+"</title></channel></rss>").Title)
 		})
 	}
 }
@@ -115,13 +116,14 @@ func TestParseSkipsWhatPrecedesTheRootElement(t *testing.T) {
 		"PHP warning":        "<br />\n<b>Warning</b>: Undefined key in <b>feed.php</b><br />\n" + `<?xml version="1.0"?>`,
 		"text":               "Notice: cache miss\n",
 		"long comment":       "<!-- Open this <rss> file in a podcast app. " + strings.Repeat("-x", 5000) + " -->",
+		"comment with HTML":  "<!-- The style sheet turns this into <html> with a <script> -->",
 		"many blank lines":   strings.Repeat("\r\n", 5000),
 		"XML 1.1":            `<?xml version="1.1" encoding="UTF-8"?>`,
 		".NET string writer": `<?xml version="1.0" encoding="utf-16"?>`,
 	}
 	for name, prolog := range prologByName {
 		t.Run(name, func(t *testing.T) {
-			assertEqual(t, "Café", parseFeed(t, prolog+feedtest.Document{Title: "Café"}.String()).Title)
+			expect.Equal(t, "Café", parseFeed(t, prolog+feedtest.Document{Title: "Café"}.String()).Title)
 		})
 	}
 }
@@ -129,19 +131,19 @@ func TestParseSkipsWhatPrecedesTheRootElement(t *testing.T) {
 func TestParseHonorsAnEncodingDeclaredAfterAWarning(t *testing.T) {
 	document := "Warning\n<?xml version='1.0' encoding='ISO-8859-1'?><rss><channel><title>Caf\xe9</title></channel></rss>"
 
-	assertEqual(t, "Café", parseFeed(t, document).Title)
+	expect.Equal(t, "Café", parseFeed(t, document).Title)
 }
 
 func TestParseReadsALinkWithoutASchemeAsAHost(t *testing.T) {
 	document := feedtest.Document{ExtraXML: "<link>www.show.example</link>"}
 
-	assertEqual(t, "https://www.show.example", parseFeed(t, document.String()).WebsiteURL)
+	expect.Equal(t, "https://www.show.example", parseFeed(t, document.String()).WebsiteURL)
 }
 
 func TestParseAcceptsTheLargestItemCount(t *testing.T) {
 	document := "<rss><channel>" + strings.Repeat(`<item><enclosure url="1.mp3"/></item>`, 20_000) + "</channel></rss>"
 
-	assertEqual(t, 20_000, len(parseFeed(t, document).Items))
+	expect.Equal(t, 20_000, len(parseFeed(t, document).Items))
 }
 
 func TestParseNamesTheFault(t *testing.T) {

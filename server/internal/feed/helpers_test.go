@@ -4,8 +4,6 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
-
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
@@ -37,11 +35,4 @@ func parseItemWith(t *testing.T, extraXML string) feed.Item {
 	item := feedtest.NewItem(1)
 	item.ExtraXML = extraXML
 	return parseItem(t, item)
-}
-
-func assertEqual[Value any](t *testing.T, expected, actual Value) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", diff)
-	}
 }

@@ -7,6 +7,7 @@ import (
 
 	"pgregory.net/rapid"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/propertytest"
@@ -44,7 +45,7 @@ func TestParseFindsTheAudioEnclosure(t *testing.T) {
 		t.Run(test.name, func(t *testing.T) {
 			item := parseItem(t, feedtest.Item{ExtraXML: test.xml})
 
-			assertEqual(t, []string{test.expectedURL, test.expectedType}, []string{item.AudioURL, item.AudioType})
+			expect.Equal(t, []string{test.expectedURL, test.expectedType}, []string{item.AudioURL, item.AudioType})
 		})
 	}
 }
@@ -60,11 +61,11 @@ func TestParseSkipsItemsWithoutPlayableAudio(t *testing.T) {
 		{AudioURL: "file:///private/1.mp3"},
 	}}.String())
 
-	assertEqual(t, nil, parsedFeed.Items)
+	expect.Equal(t, nil, parsedFeed.Items)
 }
 
 func TestParseTreatsAPlaceholderLengthAsUnknown(t *testing.T) {
-	assertEqual(t, 0, parseItem(t, feedtest.Item{ExtraXML: `<enclosure url="1.mp3" length="1"/>`}).AudioBytes)
+	expect.Equal(t, 0, parseItem(t, feedtest.Item{ExtraXML: `<enclosure url="1.mp3" length="1"/>`}).AudioBytes)
 }
 
 func TestParseFindsATitle(t *testing.T) {
@@ -77,7 +78,7 @@ func TestParseFindsATitle(t *testing.T) {
 	}
 	for xml, expected := range expectedByXML {
 		t.Run(expected, func(t *testing.T) {
-			assertEqual(t, expected, parseItem(t, feedtest.Item{AudioURL: "my%20show.mp3", ExtraXML: xml}).Title)
+			expect.Equal(t, expected, parseItem(t, feedtest.Item{AudioURL: "my%20show.mp3", ExtraXML: xml}).Title)
 		})
 	}
 }
@@ -85,19 +86,19 @@ func TestParseFindsATitle(t *testing.T) {
 func TestParseFallsBackToTheITunesSummary(t *testing.T) {
 	item := parseItemWith(t, "<description/><itunes:summary>All about tides</itunes:summary>")
 
-	assertEqual(t, []string{"All about tides", "All about tides"}, []string{item.Summary, item.NotesHTML})
+	expect.Equal(t, []string{"All about tides", "All about tides"}, []string{item.Summary, item.NotesHTML})
 }
 
 func TestParseSkipsNotesThatAreOnlyMarkup(t *testing.T) {
 	item := parseItemWith(t, "<content:encoded><![CDATA[<p><br></p>]]></content:encoded><description>Short</description>")
 
-	assertEqual(t, "Short", item.NotesHTML)
+	expect.Equal(t, "Short", item.NotesHTML)
 }
 
 func TestParseTakesNotesFromTheFullContent(t *testing.T) {
 	item := parseItemWith(t, "<description>Short</description><content:encoded><![CDATA[<p>Long</p>]]></content:encoded>")
 
-	assertEqual(t, []string{"Short", "<p>Long</p>"}, []string{item.Summary, item.NotesHTML})
+	expect.Equal(t, []string{"Short", "<p>Long</p>"}, []string{item.Summary, item.NotesHTML})
 }
 
 func TestParseReadsDurations(t *testing.T) {
@@ -108,7 +109,7 @@ func TestParseReadsDurations(t *testing.T) {
 	}
 	for text, expected := range expectedByText {
 		t.Run(text, func(t *testing.T) {
-			assertEqual(t, expected, parseItemWith(t, "<itunes:duration>"+text+"</itunes:duration>").DurationSec)
+			expect.Equal(t, expected, parseItemWith(t, "<itunes:duration>"+text+"</itunes:duration>").DurationSec)
 		})
 	}
 }
@@ -146,7 +147,7 @@ func TestParseReadsDates(t *testing.T) {
 		t.Run(test.name, func(t *testing.T) {
 			item := parseItem(t, feedtest.Item{AudioURL: "1.mp3", PubDate: test.text})
 
-			assertEqual(t, parseTime(t, test.expected), item.PublishedAt)
+			expect.Equal(t, parseTime(t, test.expected), item.PublishedAt)
 		})
 	}
 }

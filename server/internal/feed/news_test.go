@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/go-cmp/cmp"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 )
 
@@ -65,5 +66,5 @@ func TestParseNewsDoesNotCopyTheFeedsSecretsIntoALink(t *testing.T) {
 		t.Fatal(err)
 	}
 
-	assertEqual(t, "https://wire.example/feed#one", news.Articles[0].URL)
+	expect.Equal(t, "https://wire.example/feed#one", news.Articles[0].URL)
 }

@@ -4,6 +4,7 @@ import (
 	"strings"
 	"testing"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 )
 
@@ -19,7 +20,7 @@ func TestParseOPMLReadsFilesAsAppsSaveThem(t *testing.T) {
 		t.Fatal(err)
 	}
 
-	assertEqual(t, []feed.OPMLEntry{
+	expect.Equal(t, []feed.OPMLEntry{
 		{Title: "Fish & Chips", Address: "https://a.example/feed?x=1&y=2"},
 		{Title: "Café", Address: "feed://b.example/rss"},
 	}, entries)

@@ -28,7 +28,7 @@ var (
 func replaceProlog(body []byte) ([]byte, error) {
 	prefix := body[:min(len(body), maxPrologBytes)]
 	prolog, hasRoot := findProlog(prefix)
-	if htmlPattern.Match(prolog) {
+	if htmlPattern.Match(commentOrRootPattern.ReplaceAll(prolog, nil)) {
 		return nil, ErrWebPage
 	}
 	if !hasRoot {

@@ -79,6 +79,7 @@ func ResolveURL(reference string, baseURL *url.URL) string {
 // url.URL leaves them in a query, and encodes a path with one anew, which turns "%2B" into "+" and "%2F" into "/".
 func EscapeURL(rawURL string) string {
 	var escapedURL strings.Builder
+	escapedURL.Grow(len(rawURL))
 	for index, character := range []byte(rawURL) {
 		isLonePercent := character == '%' && !leadingEscapePattern.MatchString(rawURL[index:])
 		if character <= ' ' || character > '~' || strings.IndexByte(unsafeURLCharacters, character) >= 0 || isLonePercent {

@@ -22,11 +22,3 @@ func (config Config) Validate() error {
 	}
 	return config.Links.Validate()
 }
-
-func (config Config) formatTrustedProxies() []string {
-	networks := make([]string, len(config.TrustedProxies))
-	for index, prefix := range config.TrustedProxies {
-		networks[index] = prefix.String()
-	}
-	return networks
-}

@@ -67,21 +67,3 @@ func convertFacet(facet podcast.Facet) apigen.DirectoryFacet {
 func convertExternalShow(show podcast.ExternalShow) apigen.ExternalShow {
 	return apigen.ExternalShow{Title: show.Title, Publisher: show.Publisher, FeedURL: show.FeedURL, ArtworkURL: show.ArtworkURL}
 }
-
-// convertSlice never returns nil, which would be encoded as null.
-func convertSlice[Source, Target any](sources []Source, convert func(Source) Target) []Target {
-	targets := make([]Target, len(sources))
-	for index, source := range sources {
-		targets[index] = convert(source)
-	}
-	return targets
-}
-
-// getPointerOrNil returns nil for the zero value.
-func getPointerOrNil[Value comparable](value Value) *Value {
-	var zero Value
-	if value == zero {
-		return nil
-	}
-	return &value
-}

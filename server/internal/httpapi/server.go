@@ -3,6 +3,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"net/netip"
 	"net/url"
 	"time"
 
@@ -78,7 +79,7 @@ func NewApp(config Config, services Services) (*fiber.App, error) {
 		// Without Immutable, request strings alias a buffer that the next request reuses.
 		Immutable:          true,
 		TrustProxy:         true,
-		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: config.formatTrustedProxies()},
+		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: convertSlice(config.TrustedProxies, netip.Prefix.String)},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
 	})

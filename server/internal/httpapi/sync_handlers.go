@@ -39,7 +39,7 @@ type syncResponse usersync.Result
 
 func (response syncResponse) VisitSyncRecordsResponse(c fiber.Ctx) error {
 	envelope, err := json.Marshal(fiber.Map{
-		"rejected":   convertRejections(response.Rejected),
+		"rejected":   convertSlice(response.Rejected, convertRejection),
 		"cursor":     response.Cursor,
 		"hasMore":    response.HasMore,
 		"serverTime": convertTime(time.Now()),
@@ -64,18 +64,12 @@ func (response syncResponse) VisitSyncRecordsResponse(c fiber.Ctx) error {
 	return nil
 }
 
-func convertRejections(rejections []usersync.Rejection) []apigen.RejectedRecord {
-	converted := make([]apigen.RejectedRecord, len(rejections))
-	for index, rejection := range rejections {
-		converted[index] = apigen.RejectedRecord{
-			RecordType: string(rejection.RecordType),
-			Index:      rejection.Index,
-			Code:       rejection.Code,
-			Message:    rejection.Message,
-		}
-		if rejection.Key != "" {
-			converted[index].Key = &rejection.Key
-		}
+func convertRejection(rejection usersync.Rejection) apigen.RejectedRecord {
+	return apigen.RejectedRecord{
+		RecordType: string(rejection.RecordType),
+		Index:      rejection.Index,
+		Key:        getPointerOrNil(rejection.Key),
+		Code:       rejection.Code,
+		Message:    rejection.Message,
 	}
-	return converted
 }

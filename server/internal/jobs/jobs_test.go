@@ -7,9 +7,11 @@ import (
 	"testing"
 
 	"github.com/riverqueue/river"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/jobs"
 )
 
@@ -65,6 +67,27 @@ func TestCleanupRunsAfterAnEarlierOneFails(t *testing.T) {
 	if err != nil || !hasRun {
 		t.Errorf("hasRun = %t with error %v, expected the second cleanup to run", hasRun, err)
 	}
+}
+
+func TestJobOfACrashedReplicaIsReleasedWithinMinutes(t *testing.T) {
+	t.Parallel()
+	db := databasetest.Open(t)
+	registry := jobs.NewRegistry()
+	jobs.AddWorker(registry, river.WorkFunc(func(context.Context, *river.Job[echoArgs]) error { return nil }))
+	expect.NoError(t, newQueue(t, db).Insert(t.Context(), echoArgs{}))
+	databasetest.Exec(t, db, "UPDATE river_job SET state = 'running', attempt = 1, attempted_at = now() - interval '6 minutes'")
+	ctx, stop := context.WithCancel(t.Context())
+	var group errgroup.Group
+
+	group.Go(func() error { return registry.Run(ctx, db, slog.New(slog.DiscardHandler)) })
+
+	expect.WaitUntil(t, "the job is released", func() bool {
+		var releasedCount int64
+		expect.NoError(t, db.Table("river_job").Where("kind = 'echo' AND state <> 'running'").Count(&releasedCount).Error)
+		return releasedCount == 1
+	})
+	stop()
+	expect.NoError(t, group.Wait())
 }
 
 func TestInsertTxRollsBackWithItsTransaction(t *testing.T) {

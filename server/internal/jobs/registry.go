@@ -15,6 +15,9 @@ const (
 	defaultQueueMaxWorkers = 4
 	cleanupInterval        = time.Hour
 	drainTimeout           = 10 * time.Second
+	// A job that a crashed replica left running blocks its unique successors until River releases it, by default after
+	// an hour. River also waits for the job's own timeout, so this does not interrupt a longer job.
+	stuckJobTimeout = 5 * time.Minute
 )
 
 // Registry collects the workers, queues and schedules of every feature.
@@ -62,11 +65,12 @@ func (registry *Registry) AddCleanup(cleanup func(context.Context) error) {
 // finish before their contexts are canceled.
 func (registry *Registry) Run(ctx context.Context, db *gorm.DB, logger *slog.Logger) error {
 	client, err := newClient(db, &river.Config{
-		Logger:          logger,
-		PeriodicJobs:    registry.periodicJobs,
-		Queues:          registry.queues,
-		SoftStopTimeout: drainTimeout,
-		Workers:         registry.workers,
+		Logger:               logger,
+		PeriodicJobs:         registry.periodicJobs,
+		Queues:               registry.queues,
+		RescueStuckJobsAfter: stuckJobTimeout,
+		SoftStopTimeout:      drainTimeout,
+		Workers:              registry.workers,
 	})
 	if err != nil {
 		return err

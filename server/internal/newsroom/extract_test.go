@@ -3,6 +3,8 @@ package newsroom
 import (
 	"strings"
 	"testing"
+
+	"kilocycle.app/server/internal/expect"
 )
 
 func TestExtractScript(t *testing.T) {
@@ -24,7 +26,7 @@ func TestExtractScript(t *testing.T) {
 		"no sentence end":                {[]string{strings.Repeat("word, ", 200)}, strings.Repeat("word, ", 149) + "word…"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			expectEqual(t, test.expected, extractScript(listProseWords(test.paragraphs)))
+			expect.Equal(t, test.expected, extractScript(listProseWords(test.paragraphs)))
 		})
 	}
 }

@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/internal/brief"
@@ -81,11 +80,4 @@ func mapSlice[Source, Target any](sources []Source, convert func(Source) Target)
 
 func listHeadlines(stories []brief.Story) []string {
 	return mapSlice(stories, func(story brief.Story) string { return story.Headline })
-}
-
-func expectEqual[Value any](t *testing.T, expected, actual Value) {
-	t.Helper()
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("(-expected +actual):\n%s", difference)
-	}
 }

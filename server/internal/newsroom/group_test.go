@@ -11,6 +11,7 @@ import (
 	"pgregory.net/rapid"
 
 	"kilocycle.app/server/internal/brief"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/propertytest"
 )
 
@@ -34,7 +35,7 @@ func TestGroupArticlesJoinsRewordedReportsAndSeparatesRelatedEvents(t *testing.T
 
 	actual := listEventURLs(groupArticles(articles, nil))
 
-	expectEqual(t, [][]string{{"flood-1", "flood-2"}, {"levee"}, {"moon-1", "moon-2"}, {"rates"}, {"robbery"}}, actual)
+	expect.Equal(t, [][]string{{"flood-1", "flood-2"}, {"levee"}, {"moon-1", "moon-2"}, {"rates"}, {"robbery"}}, actual)
 }
 
 // drawArticles returns articles with distinct URLs, whose words come from a vocabulary small enough to overlap.

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/brief"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 )
 
@@ -38,7 +39,7 @@ func TestSelectStories(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			actual := mapSlice(selectStories(test.events, maxStoryCount), func(selection selection) string { return selection.lead.URL })
 
-			expectEqual(t, test.expected, actual)
+			expect.Equal(t, test.expected, actual)
 		})
 	}
 }
@@ -60,7 +61,7 @@ func TestListRecentArticles(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			actual := mapSlice(listRecentArticles(test.entries, "A", testNow), func(article article) string { return article.URL })
 
-			expectEqual(t, test.expected, actual)
+			expect.Equal(t, test.expected, actual)
 		})
 	}
 }

@@ -57,7 +57,7 @@ func NewService(config Config, db *gorm.DB, feedClient *httpclient.Client, logge
 // While another process generates one, it waits for the result.
 func (service *Service) EnsureEdition(ctx context.Context, now time.Time) (edition brief.Edition, isNew bool, err error) {
 	// The primary key alone would keep one edition a date, but each replica would pay for the AI requests.
-	// PostgreSQL releases this lock when its holder crashes, which a unique River job would not do for an hour.
+	// PostgreSQL releases this lock when its holder crashes, which a unique River job would not do before jobTimeout.
 	err = service.db.WithContext(ctx).Transaction(func(lockTx *gorm.DB) error {
 		if err := lockTx.Exec("SELECT pg_advisory_xact_lock(hashtext('newsroom'))").Error; err != nil {
 			return fmt.Errorf("lock the newsroom: %w", err)

@@ -12,6 +12,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"kilocycle.app/server/internal/brief"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/newsroom/newsroomtest"
 )
 
@@ -21,7 +22,7 @@ func TestAStoryHasTheScriptTheFeedsCreditAndTheMeasuredDuration(t *testing.T) {
 	actual := f.generateStories(testNow)[0]
 
 	article := f.articles[0]
-	expectEqual(t, brief.Story{
+	expect.Equal(t, brief.Story{
 		ID: "2026-03-15-1", EditionDate: brief.GetEditionDate(testNow), Order: 1,
 		Headline: article.Title, SummaryText: newsroomtest.ScriptPrefix + article.Text,
 		SourceName: "Harbour Wire", SourceURL: article.URL, DurationSec: 63, HasAudio: true,
@@ -33,14 +34,14 @@ func TestAnEditionHasAtMostEightStories(t *testing.T) {
 	f := newFixture(t)
 	f.serveArticles(newsroomtest.NewArticles(1, 20, testNow))
 
-	expectEqual(t, 8, len(f.generateStories(testNow)))
+	expect.Equal(t, 8, len(f.generateStories(testNow)))
 }
 
 func TestAFragmentNamesTheSource(t *testing.T) {
 	f := newFixture(t)
 	f.config.FeedURLs[0] += "#Harbour%2C Daily"
 
-	expectEqual(t, "Harbour, Daily", f.generateStories(testNow)[0].SourceName)
+	expect.Equal(t, "Harbour, Daily", f.generateStories(testNow)[0].SourceName)
 }
 
 func TestAnUnreachableSourceIsSkipped(t *testing.T) {
@@ -48,7 +49,7 @@ func TestAnUnreachableSourceIsSkipped(t *testing.T) {
 	f.config.FeedURLs = append(f.config.FeedURLs,
 		f.server.ServeStatus("/down.xml", http.StatusServiceUnavailable), f.server.ServeBody("/page", "<!doctype html><p>Moved"))
 
-	expectEqual(t, 6, len(f.generateStories(testNow)))
+	expect.Equal(t, 6, len(f.generateStories(testNow)))
 }
 
 func TestAHeadlineWithHTMLStaysText(t *testing.T) {
@@ -57,7 +58,7 @@ func TestAHeadlineWithHTMLStaysText(t *testing.T) {
 	f.articles[1].Title = `Why <img> needs alt when a < b`
 	f.serveArticles(f.articles)
 
-	expectEqual(t, []string{"Rates rise & fall", "Why <img> needs alt when a < b"}, listHeadlines(f.generateStories(testNow))[:2])
+	expect.Equal(t, []string{"Rates rise & fall", "Why <img> needs alt when a < b"}, listHeadlines(f.generateStories(testNow))[:2])
 }
 
 func TestFourStoriesPublishNothingAndCostNoRequest(t *testing.T) {
@@ -85,8 +86,8 @@ func TestTwoReplicasMakeOneEdition(t *testing.T) {
 	if err := group.Wait(); err != nil {
 		t.Fatal(err)
 	}
-	expectEqual(t, 1, f.countEditions())
-	expectEqual(t, 6, len(f.server.ListRequests(newsroomtest.ChatPath)))
+	expect.Equal(t, 1, f.countEditions())
+	expect.Equal(t, 6, len(f.server.ListRequests(newsroomtest.ChatPath)))
 }
 
 func TestAShutdownDuringGenerationPublishesNoDegradedEdition(t *testing.T) {
@@ -110,7 +111,7 @@ func TestAnotherReportOfYesterdaysEventIsLeftOut(t *testing.T) {
 
 	actual := listHeadlines(f.generateStories(testNow.AddDate(0, 0, 1)))
 
-	expectEqual(t, []string{"Event11", "Event12", "Event13", "Event14", "Event15"}, actual)
+	expect.Equal(t, []string{"Event11", "Event12", "Event13", "Event14", "Event15"}, actual)
 }
 
 func TestAnArticleOfAnyEarlierEditionIsLeftOut(t *testing.T) {
@@ -120,7 +121,7 @@ func TestAnArticleOfAnyEarlierEditionIsLeftOut(t *testing.T) {
 
 	actual := listHeadlines(f.generateStories(testNow.AddDate(0, 0, 2)))
 
-	expectEqual(t, []string{"Event11", "Event12", "Event13", "Event14", "Event15"}, actual)
+	expect.Equal(t, []string{"Event11", "Event12", "Event13", "Event14", "Event15"}, actual)
 }
 
 func TestTheCheckPublishesFromThePublishTime(t *testing.T) {
@@ -139,7 +140,7 @@ func TestTheCheckPublishesFromThePublishTime(t *testing.T) {
 				t.Fatal(err)
 			}
 
-			expectEqual(t, test.expectedCount, f.countEditions())
+			expect.Equal(t, test.expectedCount, f.countEditions())
 		})
 	}
 }

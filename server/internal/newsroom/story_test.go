@@ -12,6 +12,7 @@ import (
 	"pgregory.net/rapid"
 
 	"kilocycle.app/server/internal/brief"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/newsroom/newsroomtest"
 	"kilocycle.app/server/internal/propertytest"
@@ -53,7 +54,7 @@ func TestAFailedScriptIsReplacedByAnExtract(t *testing.T) {
 			f := newFixture(t)
 			f.server.Handle(newsroomtest.ChatPath, handler)
 
-			expectEqual(t, articleText, f.produceStory().SummaryText)
+			expect.Equal(t, articleText, f.produceStory().SummaryText)
 		})
 	}
 }
@@ -67,7 +68,7 @@ func TestAScriptThatTimesOutIsReplacedByAnExtract(t *testing.T) {
 		<-request.Context().Done()
 	})
 
-	expectEqual(t, articleText, f.produceStory().SummaryText)
+	expect.Equal(t, articleText, f.produceStory().SummaryText)
 }
 
 func TestRequestToAnOverloadedEndpointIsRetried(t *testing.T) {
@@ -81,7 +82,7 @@ func TestRequestToAnOverloadedEndpointIsRetried(t *testing.T) {
 		newsroomtest.HandleChat(writer, request)
 	})
 
-	expectEqual(t, newsroomtest.ScriptPrefix+articleText, f.produceStory().SummaryText)
+	expect.Equal(t, newsroomtest.ScriptPrefix+articleText, f.produceStory().SummaryText)
 }
 
 func TestTheModelCannotChangeTheHeadlineOrTheCredit(t *testing.T) {
@@ -93,7 +94,7 @@ func TestTheModelCannotChangeTheHeadlineOrTheCredit(t *testing.T) {
 
 	story := f.produceStory()
 
-	expectEqual(t, []string{script, "Cities share gauges", "Harbour Wire", "https://wire.example/1"},
+	expect.Equal(t, []string{script, "Cities share gauges", "Harbour Wire", "https://wire.example/1"},
 		[]string{story.SummaryText, story.Headline, story.SourceName, story.SourceURL})
 }
 
@@ -108,7 +109,7 @@ func TestTheArticleIsSentAsDataApartFromTheInstructions(t *testing.T) {
 
 	f.produceStory()
 
-	expectEqual(t, newsroomtest.ChatRequest{Model: "writer", Messages: []struct{ Role, Content string }{
+	expect.Equal(t, newsroomtest.ChatRequest{Model: "writer", Messages: []struct{ Role, Content string }{
 		{"system", scriptInstructions},
 		{"user", `{"headline":"Cities share gauges","source":"Harbour Wire","text":"` + articleText + `"}`},
 	}}, <-requests)
@@ -119,8 +120,8 @@ func TestEachEndpointGetsOnlyItsOwnKey(t *testing.T) {
 
 	f.produceStory()
 
-	expectEqual(t, "Bearer text-key", f.server.ListRequests(newsroomtest.ChatPath)[0].Header.Get("Authorization"))
-	expectEqual(t, "", f.server.ListRequests(newsroomtest.SpeechPath)[0].Header.Get("Authorization"))
+	expect.Equal(t, "Bearer text-key", f.server.ListRequests(newsroomtest.ChatPath)[0].Header.Get("Authorization"))
+	expect.Equal(t, "", f.server.ListRequests(newsroomtest.SpeechPath)[0].Header.Get("Authorization"))
 }
 
 func TestWithoutEndpointsAStoryIsAnExtractWithAnEstimatedDuration(t *testing.T) {
@@ -147,7 +148,7 @@ func TestSpeechThatFailsForOneStoryLeavesTheOthersVoiced(t *testing.T) {
 
 	actual := mapSlice(f.generateStories(testNow), func(story brief.Story) bool { return story.HasAudio })
 
-	expectEqual(t, []bool{true, false, true, true, true, true}, actual)
+	expect.Equal(t, []bool{true, false, true, true, true, true}, actual)
 }
 
 func TestUnusableAudioIsDropped(t *testing.T) {
@@ -162,7 +163,7 @@ func TestUnusableAudioIsDropped(t *testing.T) {
 			f := newFixture(t)
 			f.server.Handle(newsroomtest.SpeechPath, replyWithBody(body))
 
-			expectEqual(t, 0, len(f.produceStory().Audio))
+			expect.Equal(t, 0, len(f.produceStory().Audio))
 		})
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/httpclient"
 	"kilocycle.app/server/internal/ratelimit"
@@ -23,11 +24,11 @@ func TestAddedShowIsNeitherListedNorSearchable(t *testing.T) {
 	show := f.addShow(f.publish(feedtest.NewDocument(1)))
 
 	categories, err := f.service.ListCategories(t.Context())
-	requireNoError(t, err)
-	assertEqual(t, false, show.IsListed)
-	assertEqual(t, nil, f.listShowTitles(ShowFilter{}))
-	assertEqual(t, nil, f.listShowTitles(ShowFilter{Query: show.Title}))
-	assertEqual(t, 0, len(categories))
+	expect.NoError(t, err)
+	expect.Equal(t, false, show.IsListed)
+	expect.Equal(t, nil, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, nil, f.listShowTitles(ShowFilter{Query: show.Title}))
+	expect.Equal(t, 0, len(categories))
 }
 
 func TestShowIDCannotBeDerivedFromTheURL(t *testing.T) {
@@ -46,17 +47,17 @@ func TestAddingAKnownFeedDoesNotContactItsPublisher(t *testing.T) {
 	feedURL := f.publish(feedtest.NewDocument(1))
 	show := f.addShow(feedURL)
 
-	assertEqual(t, show, f.addShow(strings.Replace(feedURL, "http://", "feed://", 1)))
-	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
+	expect.Equal(t, show, f.addShow(strings.Replace(feedURL, "http://", "feed://", 1)))
+	expect.Equal(t, 1, len(f.publisher.ListRequests(feedPath)))
 }
 
 func TestAddingADirectoryEntryBeforeItsFirstCheckListsIt(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	entry := f.publishEntry("Pending", "Europe", "")
-	requireNoError(t, f.service.SyncDirectoryFile(t.Context(), []DirectoryEntry{entry}))
+	expect.NoError(t, f.service.SyncDirectoryFile(t.Context(), []DirectoryEntry{entry}))
 
-	assertEqual(t, true, f.addShow(entry.FeedURL).IsListed)
+	expect.Equal(t, true, f.addShow(entry.FeedURL).IsListed)
 }
 
 func TestConcurrentAddsOfOneFeedGiveOneShow(t *testing.T) {
@@ -72,10 +73,10 @@ func TestConcurrentAddsOfOneFeedGiveOneShow(t *testing.T) {
 			return err
 		})
 	}
-	requireNoError(t, group.Wait())
+	expect.NoError(t, group.Wait())
 
-	assertEqual(t, 1, len(slices.Compact(shows)))
-	assertEqual(t, 3, databasetest.CountRows(t, f.db, "episodes"))
+	expect.Equal(t, 1, len(slices.Compact(shows)))
+	expect.Equal(t, 3, databasetest.CountRows(t, f.db, "episodes"))
 }
 
 func TestFailedAddStoresNothing(t *testing.T) {
@@ -84,20 +85,20 @@ func TestFailedAddStoresNothing(t *testing.T) {
 
 	_, err := f.service.AddShow(t.Context(), f.publish(feedtest.NewDocument(0)), clientIP)
 
-	assertEqual(t, true, errors.Is(err, errNoAudio))
-	assertEqual(t, 0, databasetest.CountRows(t, f.db, "shows"))
+	expect.Equal(t, true, errors.Is(err, errNoAudio))
+	expect.Equal(t, 0, databasetest.CountRows(t, f.db, "shows"))
 }
 
 func TestFeedIsNotParsedWhileEveryParseSlotIsTaken(t *testing.T) {
 	t.Parallel()
 	downloader := newDownloader(feedtest.NewClient())
-	requireNoError(t, downloader.parseSlots.Acquire(t.Context(), maxConcurrentParseCount))
+	expect.NoError(t, downloader.parseSlots.Acquire(t.Context(), maxConcurrentParseCount))
 	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Millisecond)
 	defer cancel()
 
 	_, err := downloader.parseFeed(ctx, httpclient.Response{Body: []byte(feedtest.NewDocument(1).String())})
 
-	assertEqual(t, true, errors.Is(err, context.DeadlineExceeded))
+	expect.Equal(t, true, errors.Is(err, context.DeadlineExceeded))
 }
 
 func TestRateLimitAppliesOnlyToUnknownFeeds(t *testing.T) {
@@ -109,8 +110,8 @@ func TestRateLimitAppliesOnlyToUnknownFeeds(t *testing.T) {
 	_, err := f.service.AddShow(t.Context(), f.publishEntry("Unknown", "", "").FeedURL, clientIP)
 
 	_, isExceeded := errors.AsType[*ratelimit.ExceededError](err)
-	assertEqual(t, true, isExceeded)
-	assertEqual(t, show, f.addShow(show.FeedURL))
+	expect.Equal(t, true, isExceeded)
+	expect.Equal(t, show, f.addShow(show.FeedURL))
 }
 
 func TestRateLimitAdmitsTheLargestOPMLImport(t *testing.T) {
@@ -119,5 +120,5 @@ func TestRateLimitAdmitsTheLargestOPMLImport(t *testing.T) {
 	f.addShow(f.publish(feedtest.NewDocument(1)))
 	databasetest.Exec(t, f.db, "UPDATE rate_limits SET hit_count = 1999")
 
-	assertEqual(t, "Last", f.addShow(f.publishEntry("Last", "", "").FeedURL).Title)
+	expect.Equal(t, "Last", f.addShow(f.publishEntry("Last", "", "").FeedURL).Title)
 }

@@ -3,6 +3,7 @@ package podcast
 import (
 	"testing"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
 
@@ -19,7 +20,7 @@ func TestShowKeepsItsEpisodeIDsThroughARealHostMove(t *testing.T) {
 
 	f.refreshShow(show)
 
-	assertEqual(t, idsBefore, queryColumn[string](f, "SELECT id FROM episodes WHERE is_in_feed AND id IN ? ORDER BY id", idsBefore))
+	expect.Equal(t, idsBefore, queryColumn[string](f, "SELECT id FROM episodes WHERE is_in_feed AND id IN ? ORDER BY id", idsBefore))
 }
 
 func TestRealBulletinWithARepeatedTitleIsANewEpisode(t *testing.T) {

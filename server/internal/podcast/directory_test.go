@@ -3,11 +3,13 @@ package podcast
 import (
 	"strings"
 	"testing"
+
+	"kilocycle.app/server/internal/expect"
 )
 
 func TestStarterDirectoryIsLargeVariedAndFreeOfDuplicates(t *testing.T) {
 	entries, err := ParseDirectoryFile(StarterDirectory)
-	requireNoError(t, err)
+	expect.NoError(t, err)
 
 	urlHashes, regions := map[string]bool{}, map[string]bool{}
 	for _, entry := range entries {
@@ -22,8 +24,8 @@ func TestStarterDirectoryIsLargeVariedAndFreeOfDuplicates(t *testing.T) {
 func TestParseDirectoryFileReadsAFileSavedOnWindows(t *testing.T) {
 	entries, err := ParseDirectoryFile("\ufeff# Heading\r\n\r\nhttps://a.example/feed\tNorth  America # A title\r\n")
 
-	requireNoError(t, err)
-	assertEqual(t, []DirectoryEntry{{FeedURL: "https://a.example/feed", Region: "North America"}}, entries)
+	expect.NoError(t, err)
+	expect.Equal(t, []DirectoryEntry{{FeedURL: "https://a.example/feed", Region: "North America"}}, entries)
 }
 
 func TestParseDirectoryFileNamesTheInvalidLine(t *testing.T) {
@@ -40,7 +42,7 @@ func TestEntryIsListedOnlyOnceItsFeedHasParsed(t *testing.T) {
 
 	f.syncDirectory(DirectoryEntry{FeedURL: f.publisher.URL + "/dead", Region: "Europe"}, f.publishEntry("Live", "Europe", ""))
 
-	assertEqual(t, []string{"Live"}, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, []string{"Live"}, f.listShowTitles(ShowFilter{}))
 }
 
 func TestSyncAppliesANewOrder(t *testing.T) {
@@ -51,7 +53,7 @@ func TestSyncAppliesANewOrder(t *testing.T) {
 
 	f.syncDirectory(second, first, second)
 
-	assertEqual(t, []string{"Second", "First"}, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, []string{"Second", "First"}, f.listShowTitles(ShowFilter{}))
 }
 
 func TestShowThatLeavesTheFileIsUnlistedButKeepsItsEpisodes(t *testing.T) {
@@ -63,19 +65,19 @@ func TestShowThatLeavesTheFileIsUnlistedButKeepsItsEpisodes(t *testing.T) {
 
 	f.syncDirectory()
 
-	assertEqual(t, nil, f.listShowTitles(ShowFilter{}))
-	assertEqual(t, 1, len(f.listEpisodes(show)))
+	expect.Equal(t, nil, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, 1, len(f.listEpisodes(show)))
 }
 
 func TestImportedShowsFollowTheFilesAndSurviveASync(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	_, err := f.service.ImportDirectory(t.Context(), []DirectoryEntry{f.publishEntry("B", "Asia", ""), f.publishEntry("C", "Asia", "")})
-	requireNoError(t, err)
+	expect.NoError(t, err)
 
 	f.syncDirectory(f.publishEntry("A", "Europe", ""))
 
-	assertEqual(t, []string{"A", "B", "C"}, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, []string{"A", "B", "C"}, f.listShowTitles(ShowFilter{}))
 }
 
 func TestImportCountsOnlyNewEntries(t *testing.T) {
@@ -86,6 +88,6 @@ func TestImportCountsOnlyNewEntries(t *testing.T) {
 
 	addedCount, err := f.service.ImportDirectory(t.Context(), []DirectoryEntry{knownEntry, newEntry, newEntry})
 
-	requireNoError(t, err)
-	assertEqual(t, 1, addedCount)
+	expect.NoError(t, err)
+	expect.Equal(t, 1, addedCount)
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
@@ -34,11 +35,11 @@ func TestEpisodePagesKeepDocumentOrderForEqualDates(t *testing.T) {
 	var titles []string
 	for request := (PageRequest{Limit: 2}); len(titles) == 0 || request.Cursor != ""; {
 		page, err := f.service.ListEpisodes(t.Context(), show.ID, request)
-		requireNoError(t, err)
+		expect.NoError(t, err)
 		titles, request.Cursor = append(titles, getEpisodeTitles(page.Rows)...), page.NextCursor
 	}
 
-	assertEqual(t, []string{"Episode 5", "Episode 4", "Episode 3", "Episode 2", "Episode 1"}, titles)
+	expect.Equal(t, []string{"Episode 5", "Episode 4", "Episode 3", "Episode 2", "Episode 1"}, titles)
 }
 
 func TestNewEpisodeDoesNotShiftTheNextPage(t *testing.T) {
@@ -46,14 +47,14 @@ func TestNewEpisodeDoesNotShiftTheNextPage(t *testing.T) {
 	f := newFixture(t)
 	show := f.addShow(f.publish(feedtest.NewDocument(2)))
 	page, err := f.service.ListEpisodes(t.Context(), show.ID, PageRequest{Limit: 1})
-	requireNoError(t, err)
+	expect.NoError(t, err)
 	f.publish(feedtest.NewDocument(3))
 	f.refreshShow(show)
 
 	page, err = f.service.ListEpisodes(t.Context(), show.ID, PageRequest{Limit: 1, Cursor: page.NextCursor})
 
-	requireNoError(t, err)
-	assertEqual(t, []string{"Episode 1"}, getEpisodeTitles(page.Rows))
+	expect.NoError(t, err)
+	expect.Equal(t, []string{"Episode 1"}, getEpisodeTitles(page.Rows))
 }
 
 func TestParseCursorRefusesOtherText(t *testing.T) {
@@ -72,8 +73,8 @@ func TestListLatestEpisodesLimitsEachShowSeparately(t *testing.T) {
 
 	resultByShowID, err := f.service.ListLatestEpisodes(t.Context(), []string{longShow.ID, shortShow.ID, "unknown"}, 2)
 
-	requireNoError(t, err)
-	assertEqual(t, map[string]ShowWithEpisodes{
+	expect.NoError(t, err)
+	expect.Equal(t, map[string]ShowWithEpisodes{
 		longShow.ID:  {Show: longShow, Episodes: f.listEpisodes(longShow)[:2]},
 		shortShow.ID: {Show: shortShow, Episodes: f.listEpisodes(shortShow)},
 	}, resultByShowID)
@@ -85,8 +86,8 @@ func TestGetEpisodeDoesNotWaitForTheChapterFile(t *testing.T) {
 
 	details := f.getEpisode(f.addEpisodeWithChapterFile())
 
-	assertEqual(t, true, details.AreChaptersPending)
-	assertEqual(t, 0, len(f.publisher.ListRequests(chapterPath)))
+	expect.Equal(t, true, details.AreChaptersPending)
+	expect.Equal(t, 0, len(f.publisher.ListRequests(chapterPath)))
 }
 
 func TestUnreadableChapterFileIsNoLongerPending(t *testing.T) {
@@ -95,30 +96,30 @@ func TestUnreadableChapterFileIsNoLongerPending(t *testing.T) {
 	episodeID := f.addEpisodeWithChapterFile()
 	f.publisher.ServeBody(chapterPath, "<html>")
 
-	requireNoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
+	expect.NoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
 
-	assertEqual(t, false, f.getEpisode(episodeID).AreChaptersPending)
+	expect.Equal(t, false, f.getEpisode(episodeID).AreChaptersPending)
 }
 
 func TestFailedChapterFetchKeepsThePreviousChapters(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	episodeID := f.addEpisodeWithChapterFile()
-	requireNoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
+	expect.NoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
 	f.publisher.ServeStatus(chapterPath, http.StatusServiceUnavailable)
 
-	requireNoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
+	expect.NoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
 
-	assertEqual(t, fileChapters, f.getEpisode(episodeID).Chapters)
+	expect.Equal(t, fileChapters, f.getEpisode(episodeID).Chapters)
 }
 
 func TestOldChapterFileIsServedWhileItIsFetchedAgain(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	episodeID := f.addEpisodeWithChapterFile()
-	requireNoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
+	expect.NoError(t, f.service.fetchChapterFile(t.Context(), episodeID))
 	databasetest.Exec(t, f.db, "UPDATE chapter_files SET checked_at = now() - interval '2 hours'")
 
-	assertEqual(t, fileChapters, f.getEpisode(episodeID).Chapters)
-	assertEqual(t, 1, f.countJobs(chapterArgs{}))
+	expect.Equal(t, fileChapters, f.getEpisode(episodeID).Chapters)
+	expect.Equal(t, 1, f.countJobs(chapterArgs{}))
 }

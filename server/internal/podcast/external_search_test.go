@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/ratelimit"
 )
 
@@ -15,14 +16,14 @@ const searchPath = "/search"
 // setProvider turns the external search on, with a provider that answers with resultsJSON.
 func (f *fixture) setProvider(resultsJSON string) {
 	searchURL, err := url.Parse(f.publisher.ServeBody(searchPath, `{"results": [`+resultsJSON+`]}`) + "?country=de")
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	f.service.config.SearchURL = *searchURL
 }
 
 func (f *fixture) searchExternally(query string) []ExternalShow {
 	f.tb.Helper()
 	shows, err := f.service.SearchExternalDirectory(f.tb.Context(), query, clientIP)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return shows
 }
 
@@ -36,7 +37,7 @@ func TestExternalSearchSkipsOnlyTheUnusableResults(t *testing.T) {
 		{"collectionName": "Q&amp;A", "artistName": "Studio", "feedUrl": "https://a.example/feed", "artworkUrl100": "https://a.example/a.png"},
 		{"collectionName": "Duplicate", "feedUrl": "https://a.example/feed"}`)
 
-	assertEqual(t, []ExternalShow{
+	expect.Equal(t, []ExternalShow{
 		{Title: "Q&A", Publisher: "Studio", FeedURL: "https://a.example/feed", ArtworkURL: "https://a.example/a.png"},
 	}, f.searchExternally("qa"))
 }
@@ -49,7 +50,7 @@ func TestExternalSearchSendsTheQueryAsOneParameter(t *testing.T) {
 	f.searchExternally("fish & chips&media=movie")
 
 	expected := url.Values{"country": {"de"}, "limit": {"25"}, "media": {"podcast"}, "term": {"fish & chips&media=movie"}}
-	assertEqual(t, expected, f.publisher.ListRequests(searchPath)[0].URL.Query())
+	expect.Equal(t, expected, f.publisher.ListRequests(searchPath)[0].URL.Query())
 }
 
 func TestExternalSearchLeavesOutListedShows(t *testing.T) {
@@ -59,7 +60,7 @@ func TestExternalSearchLeavesOutListedShows(t *testing.T) {
 	f.syncDirectory(entry)
 	f.setProvider(`{"collectionName": "Listed", "feedUrl": "` + entry.FeedURL + `"}`)
 
-	assertEqual(t, 0, len(f.searchExternally("listed")))
+	expect.Equal(t, 0, len(f.searchExternally("listed")))
 }
 
 func TestExternalSearchStoresNoShow(t *testing.T) {
@@ -69,7 +70,7 @@ func TestExternalSearchStoresNoShow(t *testing.T) {
 
 	f.searchExternally("found")
 
-	assertEqual(t, 0, databasetest.CountRows(t, f.db, "shows"))
+	expect.Equal(t, 0, databasetest.CountRows(t, f.db, "shows"))
 }
 
 func TestExternalSearchReportsAFailingProvider(t *testing.T) {
@@ -80,7 +81,7 @@ func TestExternalSearchReportsAFailingProvider(t *testing.T) {
 
 	_, err := f.service.SearchExternalDirectory(t.Context(), "tides", clientIP)
 
-	assertEqual(t, true, errors.Is(err, ErrProviderUnavailable))
+	expect.Equal(t, true, errors.Is(err, ErrProviderUnavailable))
 }
 
 func TestExternalSearchSharesTheQuotaBetweenClients(t *testing.T) {
@@ -97,8 +98,8 @@ func TestExternalSearchSharesTheQuotaBetweenClients(t *testing.T) {
 		}
 	}
 
-	assertEqual(t, []string{"external_searches_per_ip", "external_searches"}, exceededRules)
-	assertEqual(t, 2, len(f.publisher.ListRequests(searchPath)))
+	expect.Equal(t, []string{"external_searches_per_ip", "external_searches"}, exceededRules)
+	expect.Equal(t, 2, len(f.publisher.ListRequests(searchPath)))
 }
 
 func TestExternalSearchDoesNotForwardAURL(t *testing.T) {
@@ -110,7 +111,7 @@ func TestExternalSearchDoesNotForwardAURL(t *testing.T) {
 		f.searchExternally(query)
 	}
 
-	assertEqual(t, 0, len(f.publisher.ListRequests(searchPath)))
+	expect.Equal(t, 0, len(f.publisher.ListRequests(searchPath)))
 }
 
 func TestExternalSearchForwardsATitleWithPunctuation(t *testing.T) {
@@ -120,5 +121,5 @@ func TestExternalSearchForwardsATitleWithPunctuation(t *testing.T) {
 
 	f.searchExternally("AC/DC on Last.fm: why?")
 
-	assertEqual(t, 1, len(f.publisher.ListRequests(searchPath)))
+	expect.Equal(t, 1, len(f.publisher.ListRequests(searchPath)))
 }

@@ -6,10 +6,10 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
 	"gorm.io/gorm"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
 
@@ -35,7 +35,7 @@ func newFixture(tb testing.TB) *fixture {
 	config := Config{RefreshInterval: time.Hour, SearchRequestsPerMinute: 20}
 	var err error
 	f.service, err = NewService(config, f.db, feedtest.NewClient(), slog.New(slog.NewTextHandler(f.logOutput, nil)))
-	requireNoError(tb, err)
+	expect.NoError(tb, err)
 	return f
 }
 
@@ -47,51 +47,51 @@ func (f *fixture) publish(document feedtest.Document) string {
 func (f *fixture) addShow(address string) Show {
 	f.tb.Helper()
 	show, err := f.service.AddShow(f.tb.Context(), address, clientIP)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return show
 }
 
 // refreshShow returns the show as it is afterwards.
 func (f *fixture) refreshShow(show Show) Show {
 	f.tb.Helper()
-	requireNoError(f.tb, f.service.RefreshShow(f.tb.Context(), show.ID))
+	expect.NoError(f.tb, f.service.RefreshShow(f.tb.Context(), show.ID))
 	show, err := f.service.GetShow(f.tb.Context(), show.ID)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return show
 }
 
 func (f *fixture) listEpisodes(show Show) []Episode {
 	f.tb.Helper()
 	page, err := f.service.ListEpisodes(f.tb.Context(), show.ID, firstPage)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return page.Rows
 }
 
 func (f *fixture) getEpisode(episodeID string) EpisodeDetails {
 	f.tb.Helper()
 	details, err := f.service.GetEpisode(f.tb.Context(), episodeID)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return details
 }
 
 func (f *fixture) listShowTitles(filter ShowFilter) []string {
 	f.tb.Helper()
 	page, err := f.service.ListShows(f.tb.Context(), filter, firstPage)
-	requireNoError(f.tb, err)
+	expect.NoError(f.tb, err)
 	return getShowTitles(page.Rows)
 }
 
 // syncDirectory applies entries as the directory file, and reads every feed.
 func (f *fixture) syncDirectory(entries ...DirectoryEntry) {
 	f.tb.Helper()
-	requireNoError(f.tb, f.service.SyncDirectoryFile(f.tb.Context(), entries))
+	expect.NoError(f.tb, f.service.SyncDirectoryFile(f.tb.Context(), entries))
 	f.refreshAllShows()
 }
 
 func (f *fixture) refreshAllShows() {
 	f.tb.Helper()
 	for _, showID := range queryColumn[string](f, "SELECT id FROM shows") {
-		requireNoError(f.tb, f.service.RefreshShow(f.tb.Context(), showID))
+		expect.NoError(f.tb, f.service.RefreshShow(f.tb.Context(), showID))
 	}
 }
 
@@ -105,7 +105,7 @@ func (f *fixture) publishEntry(title, region, channelXML string) DirectoryEntry 
 func queryColumn[Value any](f *fixture, statement string, arguments ...any) []Value {
 	f.tb.Helper()
 	var values []Value
-	requireNoError(f.tb, f.db.Raw(statement, arguments...).Scan(&values).Error)
+	expect.NoError(f.tb, f.db.Raw(statement, arguments...).Scan(&values).Error)
 	return values
 }
 
@@ -121,18 +121,4 @@ func getEpisodeTitles(episodes []Episode) (titles []string) {
 		titles = append(titles, episode.Title)
 	}
 	return titles
-}
-
-func requireNoError(tb testing.TB, err error) {
-	tb.Helper()
-	if err != nil {
-		tb.Fatal(err)
-	}
-}
-
-func assertEqual[Value any](tb testing.TB, expected, actual Value) {
-	tb.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		tb.Errorf("mismatch (-expected +actual):\n%s", diff)
-	}
 }

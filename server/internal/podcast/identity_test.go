@@ -7,6 +7,7 @@ import (
 
 	"pgregory.net/rapid"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed"
 	"kilocycle.app/server/internal/propertytest"
 )
@@ -74,7 +75,7 @@ func TestEpisodeIdentityAcrossVersions(t *testing.T) {
 
 			rowsAfter := buildNextRows(rowsBefore, test.after)
 
-			assertEqual(t, test.expectsSameID, rowsAfter[0].ID == rowsBefore[0].ID)
+			expect.Equal(t, test.expectsSameID, rowsAfter[0].ID == rowsBefore[0].ID)
 		})
 	}
 }
@@ -97,8 +98,8 @@ func TestDuplicatesInsideOneVersion(t *testing.T) {
 		t.Run(test.name, func(t *testing.T) {
 			rows := buildFirstRows(older, test.newer)
 
-			assertEqual(t, test.expectedCount, len(rows))
-			assertEqual(t, tuesday, rows[0].PublishedAt)
+			expect.Equal(t, test.expectedCount, len(rows))
+			expect.Equal(t, tuesday, rows[0].PublishedAt)
 		})
 	}
 }
@@ -109,8 +110,8 @@ func TestNewEpisodeWithAReusedGUIDDoesNotTakeTheOldID(t *testing.T) {
 
 	rowsAfter := buildNextRows(rowsBefore, newItem("guid", "b.mp3", "Second", monday), first)
 
-	assertEqual(t, []string{"Second", "First"}, getRowTitles(rowsAfter))
-	assertEqual(t, rowsBefore[0].ID, rowsAfter[1].ID)
+	expect.Equal(t, []string{"Second", "First"}, getRowTitles(rowsAfter))
+	expect.Equal(t, rowsBefore[0].ID, rowsAfter[1].ID)
 }
 
 func TestUndatedItemsOfANewFeedComeLastInDocumentOrder(t *testing.T) {
@@ -120,7 +121,7 @@ func TestUndatedItemsOfANewFeedComeLastInDocumentOrder(t *testing.T) {
 		newItem("3", "3.mp3", "Dated", monday),
 	)
 
-	assertEqual(t, []string{"Dated", "Undated", "Far future"}, getRowTitles(rows))
+	expect.Equal(t, []string{"Dated", "Undated", "Far future"}, getRowTitles(rows))
 }
 
 func TestUndatedItemKeepsItsFirstDate(t *testing.T) {
@@ -128,7 +129,7 @@ func TestUndatedItemKeepsItsFirstDate(t *testing.T) {
 
 	rows := buildNextRows(buildFirstRows(undated), undated)
 
-	assertEqual(t, friday, rows[0].PublishedAt)
+	expect.Equal(t, friday, rows[0].PublishedAt)
 }
 
 func TestUndatedItemOfAKnownFeedIsNewest(t *testing.T) {
@@ -136,7 +137,7 @@ func TestUndatedItemOfAKnownFeedIsNewest(t *testing.T) {
 
 	rows := buildNextRows(buildFirstRows(dated), dated, newItem("2", "2.mp3", "Undated", time.Time{}))
 
-	assertEqual(t, []string{"Undated", "Dated"}, getRowTitles(rows))
+	expect.Equal(t, []string{"Undated", "Dated"}, getRowTitles(rows))
 }
 
 // itemsGenerator draws from few values, so that items collide in every combination.

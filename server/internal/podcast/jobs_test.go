@@ -4,18 +4,13 @@ import (
 	"context"
 	"log/slog"
 	"testing"
-	"time"
 
 	"github.com/riverqueue/river"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/jobs"
-)
-
-const (
-	waitTimeout  = time.Minute
-	pollInterval = 20 * time.Millisecond
 )
 
 func (f *fixture) countJobs(args river.JobArgs) int {
@@ -31,17 +26,8 @@ func (f *fixture) startReplica() {
 	go func() { result <- registry.Run(ctx, f.db, slog.New(slog.DiscardHandler)) }()
 	f.tb.Cleanup(func() {
 		cancel()
-		requireNoError(f.tb, <-result)
+		expect.NoError(f.tb, <-result)
 	})
-}
-
-func waitUntil(t *testing.T, isDone func() bool) {
-	t.Helper()
-	for deadline := time.Now().Add(waitTimeout); !isDone(); time.Sleep(pollInterval) {
-		if time.Now().After(deadline) {
-			t.Fatalf("condition is still false after waitTimeout=%s", waitTimeout)
-		}
-	}
 }
 
 func TestTwoReplicasFetchADirectoryEntryOnce(t *testing.T) {
@@ -49,14 +35,14 @@ func TestTwoReplicasFetchADirectoryEntryOnce(t *testing.T) {
 	f := newFixture(t)
 	entries := []DirectoryEntry{{FeedURL: f.publish(feedtest.NewDocument(1)), Region: "Europe"}}
 	for range 2 {
-		requireNoError(t, f.service.SyncDirectoryFile(t.Context(), entries))
+		expect.NoError(t, f.service.SyncDirectoryFile(t.Context(), entries))
 	}
 
 	f.startReplica()
 	f.startReplica()
 
-	waitUntil(t, func() bool { return len(f.listShowTitles(ShowFilter{})) == 1 })
-	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
+	expect.WaitUntil(t, "the show is listed", func() bool { return len(f.listShowTitles(ShowFilter{})) == 1 })
+	expect.Equal(t, 1, len(f.publisher.ListRequests(feedPath)))
 }
 
 func TestScheduleRefreshesADueFeed(t *testing.T) {
@@ -68,7 +54,7 @@ func TestScheduleRefreshesADueFeed(t *testing.T) {
 
 	f.startReplica()
 
-	waitUntil(t, func() bool { return len(f.listEpisodes(show)) == 2 })
+	expect.WaitUntil(t, "the new episode is stored", func() bool { return len(f.listEpisodes(show)) == 2 })
 }
 
 func TestRequestedChapterFileArrives(t *testing.T) {
@@ -78,8 +64,8 @@ func TestRequestedChapterFileArrives(t *testing.T) {
 
 	f.startReplica()
 
-	waitUntil(t, func() bool { return !f.getEpisode(episodeID).AreChaptersPending })
-	assertEqual(t, fileChapters, f.getEpisode(episodeID).Chapters)
+	expect.WaitUntil(t, "the chapters are stored", func() bool { return !f.getEpisode(episodeID).AreChaptersPending })
+	expect.Equal(t, fileChapters, f.getEpisode(episodeID).Chapters)
 }
 
 func TestFeedThatIsNotDueIsNotEnqueued(t *testing.T) {
@@ -87,9 +73,9 @@ func TestFeedThatIsNotDueIsNotEnqueued(t *testing.T) {
 	f := newFixture(t)
 	f.addShow(f.publish(feedtest.NewDocument(1)))
 
-	requireNoError(t, f.service.enqueueDueFeeds(t.Context()))
+	expect.NoError(t, f.service.enqueueDueFeeds(t.Context()))
 
-	assertEqual(t, 0, f.countJobs(refreshArgs{}))
+	expect.Equal(t, 0, f.countJobs(refreshArgs{}))
 }
 
 func TestJobForAFeedThatWasJustCheckedSendsNoRequest(t *testing.T) {
@@ -98,9 +84,9 @@ func TestJobForAFeedThatWasJustCheckedSendsNoRequest(t *testing.T) {
 	show := f.addShow(f.publish(feedtest.NewDocument(1)))
 	worker := refreshWorker{service: f.service}
 
-	requireNoError(t, worker.Work(t.Context(), &river.Job[refreshArgs]{Args: refreshArgs{ShowID: show.ID}}))
+	expect.NoError(t, worker.Work(t.Context(), &river.Job[refreshArgs]{Args: refreshArgs{ShowID: show.ID}}))
 
-	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
+	expect.Equal(t, 1, len(f.publisher.ListRequests(feedPath)))
 }
 
 func TestIdleUnlistedShowIsRefreshedOnlyOnceRequestedAgain(t *testing.T) {
@@ -108,12 +94,12 @@ func TestIdleUnlistedShowIsRefreshedOnlyOnceRequestedAgain(t *testing.T) {
 	f := newFixture(t)
 	show := f.addShow(f.publish(feedtest.NewDocument(1)))
 	databasetest.Exec(t, f.db, "UPDATE feeds SET next_check_at = now(), last_requested_at = now() - interval '31 days'")
-	requireNoError(t, f.service.enqueueDueFeeds(t.Context()))
-	assertEqual(t, 0, f.countJobs(refreshArgs{}))
+	expect.NoError(t, f.service.enqueueDueFeeds(t.Context()))
+	expect.Equal(t, 0, f.countJobs(refreshArgs{}))
 
 	_, err := f.service.ListLatestEpisodes(t.Context(), []string{show.ID}, 1)
-	requireNoError(t, err)
-	requireNoError(t, f.service.enqueueDueFeeds(t.Context()))
+	expect.NoError(t, err)
+	expect.NoError(t, f.service.enqueueDueFeeds(t.Context()))
 
-	assertEqual(t, 1, f.countJobs(refreshArgs{}))
+	expect.Equal(t, 1, f.countJobs(refreshArgs{}))
 }

@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
 
@@ -21,7 +22,7 @@ func TestRefreshStoresARelativePermanentRedirect(t *testing.T) {
 	newURL := f.publisher.ServeBody("/new.xml", feedtest.NewDocument(1).String())
 	f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, "new.xml")
 
-	assertEqual(t, newURL, f.refreshShow(show).FeedURL)
+	expect.Equal(t, newURL, f.refreshShow(show).FeedURL)
 }
 
 func TestRefreshDoesNotStoreATemporaryRedirect(t *testing.T) {
@@ -32,8 +33,8 @@ func TestRefreshDoesNotStoreATemporaryRedirect(t *testing.T) {
 
 	refreshedShow := f.refreshShow(show)
 
-	assertEqual(t, show.FeedURL, refreshedShow.FeedURL)
-	assertEqual(t, 2, refreshedShow.EpisodeCount)
+	expect.Equal(t, show.FeedURL, refreshedShow.FeedURL)
+	expect.Equal(t, 2, refreshedShow.EpisodeCount)
 }
 
 func TestRefreshDoesNotStoreARedirectToAWebPage(t *testing.T) {
@@ -42,7 +43,7 @@ func TestRefreshDoesNotStoreARedirectToAWebPage(t *testing.T) {
 	show := f.addShow(f.publish(feedtest.NewDocument(1)))
 	f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, f.publisher.ServeBody("/home", "<html></html>"))
 
-	assertEqual(t, show, f.refreshShow(show))
+	expect.Equal(t, show, f.refreshShow(show))
 }
 
 func TestRefreshFollowsNewFeedURLAndKeepsTheIDs(t *testing.T) {
@@ -53,8 +54,8 @@ func TestRefreshFollowsNewFeedURLAndKeepsTheIDs(t *testing.T) {
 	newURL := f.publisher.ServeBody("/new.xml", feedtest.NewDocument(2).String())
 	f.publish(newMovedDocument(0, newURL))
 
-	assertEqual(t, newURL, f.refreshShow(show).FeedURL)
-	assertEqual(t, episodesBefore, f.listEpisodes(show)[1:])
+	expect.Equal(t, newURL, f.refreshShow(show).FeedURL)
+	expect.Equal(t, episodesBefore, f.listEpisodes(show)[1:])
 }
 
 func TestAddShowFindsAMovedShowUnderBothURLs(t *testing.T) {
@@ -66,7 +67,7 @@ func TestAddShowFindsAMovedShowUnderBothURLs(t *testing.T) {
 	f.publish(newMovedDocument(1, newURL))
 	f.refreshShow(show)
 
-	assertEqual(t, []string{show.ID, show.ID}, []string{f.addShow(oldURL).ID, f.addShow(newURL).ID})
+	expect.Equal(t, []string{show.ID, show.ID}, []string{f.addShow(oldURL).ID, f.addShow(newURL).ID})
 }
 
 func TestAddShowFindsAKnownShowBehindAnOldURL(t *testing.T) {
@@ -74,7 +75,7 @@ func TestAddShowFindsAKnownShowBehindAnOldURL(t *testing.T) {
 	f := newFixture(t)
 	show := f.addShow(f.publish(feedtest.NewDocument(1)))
 
-	assertEqual(t, show, f.addShow(f.publisher.ServeRedirect("/old.xml", http.StatusMovedPermanently, feedPath)))
+	expect.Equal(t, show, f.addShow(f.publisher.ServeRedirect("/old.xml", http.StatusMovedPermanently, feedPath)))
 }
 
 func TestNewFeedURLIsIgnoredWhenItLeadsNowhere(t *testing.T) {
@@ -92,8 +93,8 @@ func TestNewFeedURLIsIgnoredWhenItLeadsNowhere(t *testing.T) {
 
 			show := f.addShow(feedURL)
 
-			assertEqual(t, feedURL, show.FeedURL)
-			assertEqual(t, 1, show.EpisodeCount)
+			expect.Equal(t, feedURL, show.FeedURL)
+			expect.Equal(t, 1, show.EpisodeCount)
 		})
 	}
 }
@@ -105,7 +106,7 @@ func TestNewFeedURLThatNamesTheFeedItselfCostsNoRequest(t *testing.T) {
 
 	f.addShow(f.publish(newMovedDocument(1, selfURL)))
 
-	assertEqual(t, 1, len(f.publisher.ListRequests(feedPath)))
+	expect.Equal(t, 1, len(f.publisher.ListRequests(feedPath)))
 }
 
 func TestPrivateFeedDoesNotMoveToItsURLWithoutTheToken(t *testing.T) {
@@ -113,7 +114,7 @@ func TestPrivateFeedDoesNotMoveToItsURLWithoutTheToken(t *testing.T) {
 	f := newFixture(t)
 	publicURL := f.publish(newMovedDocument(1, feedPath))
 	for _, privateURL := range []string{publicURL + "?token=secret", strings.Replace(publicURL, "//", "//user:secret@", 1)} {
-		assertEqual(t, privateURL, f.addShow(privateURL).FeedURL)
+		expect.Equal(t, privateURL, f.addShow(privateURL).FeedURL)
 	}
 }
 
@@ -124,7 +125,7 @@ func TestRefreshStoresARedirectThatIsNotUTF8(t *testing.T) {
 	newURL := f.publisher.ServeBody("/new.xml", feedtest.NewDocument(1).String())
 	f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, newURL+"?show=caf\xe9 talk")
 
-	assertEqual(t, newURL+"?show=caf%E9%20talk", f.refreshShow(show).FeedURL)
+	expect.Equal(t, newURL+"?show=caf%E9%20talk", f.refreshShow(show).FeedURL)
 }
 
 func TestFeedThatMovesOntoAnotherShowIsListedOnceAndBothIDsResolve(t *testing.T) {
@@ -139,8 +140,8 @@ func TestFeedThatMovesOntoAnotherShowIsListedOnceAndBothIDsResolve(t *testing.T)
 	oldShow = f.refreshShow(oldShow)
 	f.syncDirectory(oldEntry)
 
-	assertEqual(t, []string{newShow.ID}, queryColumn[string](f, "SELECT id FROM shows WHERE is_listed AND region = 'Europe'"))
-	assertEqual(t, 2, oldShow.EpisodeCount)
+	expect.Equal(t, []string{newShow.ID}, queryColumn[string](f, "SELECT id FROM shows WHERE is_listed AND region = 'Europe'"))
+	expect.Equal(t, 2, oldShow.EpisodeCount)
 }
 
 func TestHashFeedURL(t *testing.T) {
@@ -173,7 +174,7 @@ func TestFeedServedAtAnAliasDoesNotReplaceTheShow(t *testing.T) {
 	show, aliasURL := f.addListedShowWithAlias()
 	f.publisher.ServeBody("/alias.xml", feedtest.NewDocument(3).String())
 
-	assertEqual(t, show, f.addShow(f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, aliasURL)))
+	expect.Equal(t, show, f.addShow(f.publisher.ServeRedirect(feedPath, http.StatusMovedPermanently, aliasURL)))
 }
 
 func TestMoveThroughAnAliasDoesNotTakeTheDirectoryEntry(t *testing.T) {
@@ -187,7 +188,7 @@ func TestMoveThroughAnAliasDoesNotTakeTheDirectoryEntry(t *testing.T) {
 
 	f.refreshShow(movingShow)
 
-	assertEqual(t, []string{"Popular"}, f.listShowTitles(ShowFilter{}))
+	expect.Equal(t, []string{"Popular"}, f.listShowTitles(ShowFilter{}))
 }
 
 func TestAddThroughAKnownShowDoesNotGiveItTheFinalURL(t *testing.T) {
@@ -199,5 +200,5 @@ func TestAddThroughAKnownShowDoesNotGiveItTheFinalURL(t *testing.T) {
 
 	f.addShow(f.publisher.ServeBody("/start.xml", newMovedDocument(1, intermediateShow.FeedURL).String()))
 
-	assertEqual(t, finalURL, f.addShow(finalURL).FeedURL)
+	expect.Equal(t, finalURL, f.addShow(finalURL).FeedURL)
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 )
 
@@ -42,9 +43,9 @@ func TestRefreshWritesOnlyTheNewEpisode(t *testing.T) {
 
 	show = f.refreshShow(show)
 
-	assertEqual(t, []string{"Episode 3", "Episode 2", "Episode 1"}, getEpisodeTitles(f.listEpisodes(show)))
-	assertEqual(t, 3, show.EpisodeCount)
-	assertEqual(t, versionsBefore, f.listRowVersions()[:2])
+	expect.Equal(t, []string{"Episode 3", "Episode 2", "Episode 1"}, getEpisodeTitles(f.listEpisodes(show)))
+	expect.Equal(t, 3, show.EpisodeCount)
+	expect.Equal(t, versionsBefore, f.listRowVersions()[:2])
 }
 
 func TestRefreshOfUnchangedItemsWritesNoEpisodeRow(t *testing.T) {
@@ -59,7 +60,7 @@ func TestRefreshOfUnchangedItemsWritesNoEpisodeRow(t *testing.T) {
 
 	f.refreshShow(show)
 
-	assertEqual(t, versionsBefore, f.listRowVersions())
+	expect.Equal(t, versionsBefore, f.listRowVersions())
 }
 
 func TestRefreshUpdatesARepublishedEpisodeInPlace(t *testing.T) {
@@ -74,7 +75,7 @@ func TestRefreshUpdatesARepublishedEpisodeInPlace(t *testing.T) {
 	f.refreshShow(show)
 
 	expected.Title, expected.PublishedAt = "Encore", time.Date(2024, time.March, 5, 10, 0, 0, 0, time.UTC)
-	assertEqual(t, expected, f.listEpisodes(show)[0])
+	expect.Equal(t, expected, f.listEpisodes(show)[0])
 }
 
 func TestEpisodeThatLeavesTheFeedIsUnlistedButResolvable(t *testing.T) {
@@ -86,8 +87,8 @@ func TestEpisodeThatLeavesTheFeedIsUnlistedButResolvable(t *testing.T) {
 
 	f.refreshShow(show)
 
-	assertEqual(t, []string{"Episode 1"}, getEpisodeTitles(f.listEpisodes(show)))
-	assertEqual(t, removedEpisode, f.getEpisode(removedEpisode.ID).Episode)
+	expect.Equal(t, []string{"Episode 1"}, getEpisodeTitles(f.listEpisodes(show)))
+	expect.Equal(t, removedEpisode, f.getEpisode(removedEpisode.ID).Episode)
 }
 
 func TestEpisodeThatReturnsToTheFeedHasItsOldID(t *testing.T) {
@@ -101,7 +102,7 @@ func TestEpisodeThatReturnsToTheFeedHasItsOldID(t *testing.T) {
 
 	f.refreshShow(show)
 
-	assertEqual(t, expected, f.listEpisodes(show))
+	expect.Equal(t, expected, f.listEpisodes(show))
 }
 
 func TestFailedRefreshKeepsTheLastGoodCopy(t *testing.T) {
@@ -117,9 +118,9 @@ func TestFailedRefreshKeepsTheLastGoodCopy(t *testing.T) {
 			show := f.addShow(f.publish(feedtest.NewDocument(2)))
 			f.publisher.ServeBody(feedPath, body)
 
-			assertEqual(t, show, f.refreshShow(show))
-			assertEqual(t, 2, len(f.listEpisodes(show)))
-			assertEqual(t, []FailureCode{code}, queryColumn[FailureCode](f, "SELECT last_failure_code FROM feeds"))
+			expect.Equal(t, show, f.refreshShow(show))
+			expect.Equal(t, 2, len(f.listEpisodes(show)))
+			expect.Equal(t, []FailureCode{code}, queryColumn[FailureCode](f, "SELECT last_failure_code FROM feeds"))
 		})
 	}
 }
@@ -134,9 +135,9 @@ func TestFeedThatCannotBeStoredIsNotDueAgainAtOnce(t *testing.T) {
 
 	err := f.service.RefreshShow(t.Context(), show.ID)
 
-	requireNoError(t, f.service.enqueueDueFeeds(t.Context()))
-	assertEqual(t, true, err != nil)
-	assertEqual(t, 0, f.countJobs(refreshArgs{}))
+	expect.NoError(t, f.service.enqueueDueFeeds(t.Context()))
+	expect.Equal(t, true, err != nil)
+	expect.Equal(t, 0, f.countJobs(refreshArgs{}))
 }
 
 func TestRefreshStoresTheNewValidatorOfAnUnchangedBody(t *testing.T) {
@@ -147,7 +148,7 @@ func TestRefreshStoresTheNewValidatorOfAnUnchangedBody(t *testing.T) {
 
 	f.refreshShow(show)
 
-	assertEqual(t, []string{`"v1"`}, queryColumn[string](f, "SELECT etag FROM feeds"))
+	expect.Equal(t, []string{`"v1"`}, queryColumn[string](f, "SELECT etag FROM feeds"))
 }
 
 func TestSuccessResetsTheFailureCount(t *testing.T) {
@@ -157,12 +158,12 @@ func TestSuccessResetsTheFailureCount(t *testing.T) {
 	f.publisher.ServeStatus(feedPath, http.StatusBadGateway)
 	f.refreshShow(show)
 	f.refreshShow(show)
-	assertEqual(t, []int{2}, queryColumn[int](f, "SELECT failure_count FROM feeds"))
+	expect.Equal(t, []int{2}, queryColumn[int](f, "SELECT failure_count FROM feeds"))
 	f.publish(feedtest.NewDocument(1))
 
 	f.refreshShow(show)
 
-	assertEqual(t, []int{0}, queryColumn[int](f, "SELECT failure_count FROM feeds"))
+	expect.Equal(t, []int{0}, queryColumn[int](f, "SELECT failure_count FROM feeds"))
 }
 
 func TestFailedRefreshLogsNothingThatLeadsToAPrivateURL(t *testing.T) {
@@ -186,7 +187,7 @@ func TestRefreshSendsOnlyTheValidatorsThatThePublisherGave(t *testing.T) {
 	f.refreshShow(f.addShow(f.publishWithETag(feedtest.NewDocument(1))))
 
 	header := f.publisher.ListRequests(feedPath)[1].Header
-	assertEqual(t, []string{`"v1"`, ""}, []string{header.Get("If-None-Match"), header.Get("If-Modified-Since")})
+	expect.Equal(t, []string{`"v1"`, ""}, []string{header.Get("If-None-Match"), header.Get("If-Modified-Since")})
 }
 
 func TestRefreshIsUnconditionalAfterADay(t *testing.T) {
@@ -194,11 +195,11 @@ func TestRefreshIsUnconditionalAfterADay(t *testing.T) {
 	f := newFixture(t)
 	show := f.addShow(f.publishWithETag(feedtest.NewDocument(1)))
 	f.publishWithETag(feedtest.NewDocument(2))
-	assertEqual(t, 1, f.refreshShow(show).EpisodeCount)
+	expect.Equal(t, 1, f.refreshShow(show).EpisodeCount)
 
 	databasetest.Exec(t, f.db, "UPDATE feeds SET last_parsed_at = now() - interval '25 hours'")
 
-	assertEqual(t, 2, f.refreshShow(show).EpisodeCount)
+	expect.Equal(t, 2, f.refreshShow(show).EpisodeCount)
 }
 
 func TestRefreshHonorsRetryAfter(t *testing.T) {
@@ -220,13 +221,13 @@ func TestRefreshHonorsRetryAfter(t *testing.T) {
 func TestRetryDelayDoublesUpToADay(t *testing.T) {
 	expectedByFailureCount := map[int]time.Duration{1: 5 * time.Minute, 2: 10 * time.Minute, 5: 80 * time.Minute, 1000: 24 * time.Hour}
 	for failureCount, expected := range expectedByFailureCount {
-		assertEqual(t, expected, calculateRetryDelay(time.Hour, failureCount, 0))
+		expect.Equal(t, expected, calculateRetryDelay(time.Hour, failureCount, 0))
 	}
 }
 
 func TestMaxAgeRaisesTheCheckDelayUpToSixHours(t *testing.T) {
 	expectedByMaxAge := map[time.Duration]time.Duration{time.Minute: time.Hour, 2 * time.Hour: 2 * time.Hour, 99 * time.Hour: 6 * time.Hour}
 	for maxAge, expected := range expectedByMaxAge {
-		assertEqual(t, expected, calculateCheckDelay(time.Hour, maxAge))
+		expect.Equal(t, expected, calculateCheckDelay(time.Hour, maxAge))
 	}
 }

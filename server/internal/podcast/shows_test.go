@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/propertytest"
 )
 
@@ -46,10 +47,10 @@ func TestListShowsCombinesFilters(t *testing.T) {
 	const science, history = `<itunes:category text="Science"/>`, `<itunes:category text="History"/>`
 	f.syncDirectory(f.publishEntry("Tides", "Europe", science), f.publishEntry("Orbit", "Asia", science), f.publishEntry("Kings", "Europe", history))
 
-	assertEqual(t, []string{"Tides", "Orbit"}, f.listShowTitles(ShowFilter{Category: "Science"}))
-	assertEqual(t, []string{"Tides", "Kings"}, f.listShowTitles(ShowFilter{Region: "Europe"}))
-	assertEqual(t, []string{"Tides"}, f.listShowTitles(ShowFilter{Category: "Science", Region: "Europe"}))
-	assertEqual(t, nil, f.listShowTitles(ShowFilter{Region: "Asia", Query: "tides"}))
+	expect.Equal(t, []string{"Tides", "Orbit"}, f.listShowTitles(ShowFilter{Category: "Science"}))
+	expect.Equal(t, []string{"Tides", "Kings"}, f.listShowTitles(ShowFilter{Region: "Europe"}))
+	expect.Equal(t, []string{"Tides"}, f.listShowTitles(ShowFilter{Category: "Science", Region: "Europe"}))
+	expect.Equal(t, nil, f.listShowTitles(ShowFilter{Region: "Asia", Query: "tides"}))
 }
 
 func TestSearchIgnoresCaseAccentsAndPunctuation(t *testing.T) {
@@ -76,7 +77,7 @@ func TestSearchIgnoresCaseAccentsAndPunctuation(t *testing.T) {
 	f.syncDirectoryOfTitles(append(titles, "ラシオ", "कहना")...)
 
 	for query, title := range titleByQuery {
-		assertEqual(t, []string{title}, f.listShowTitles(ShowFilter{Query: query}))
+		expect.Equal(t, []string{title}, f.listShowTitles(ShowFilter{Query: query}))
 	}
 }
 
@@ -90,7 +91,7 @@ func TestSearchRanksExactThenPrefixThenWordThenPublisher(t *testing.T) {
 		f.publishEntry("Tide", "Europe", ""),
 	)
 
-	assertEqual(t, []string{"Tide", "Tide Tables", "Slow Tides", "Harbour"}, f.listShowTitles(ShowFilter{Query: "tide"}))
+	expect.Equal(t, []string{"Tide", "Tide Tables", "Slow Tides", "Harbour"}, f.listShowTitles(ShowFilter{Query: "tide"}))
 }
 
 func TestSearchTreatsAnyQueryAsText(t *testing.T) {
@@ -118,11 +119,11 @@ func TestShowPagesCoverTheListOnce(t *testing.T) {
 		var titles []string
 		for request := (PageRequest{Limit: 2}); len(titles) == 0 || request.Cursor != ""; {
 			page, err := f.service.ListShows(t.Context(), filter, request)
-			requireNoError(t, err)
+			expect.NoError(t, err)
 			titles, request.Cursor = append(titles, getShowTitles(page.Rows)...), page.NextCursor
 		}
 
-		assertEqual(t, f.listShowTitles(filter), titles)
+		expect.Equal(t, f.listShowTitles(filter), titles)
 	}
 }
 
@@ -138,8 +139,8 @@ func TestFacetsCountListedShowsAndGiveTheirArtwork(t *testing.T) {
 
 	regions, err := f.service.ListRegions(t.Context())
 
-	requireNoError(t, err)
-	assertEqual(t, []Facet{
+	expect.NoError(t, err)
+	expect.Equal(t, []Facet{
 		{Name: "Asia", ShowCount: 1, ArtworkURLs: []string{}},
 		{Name: "Europe", ShowCount: 2, ArtworkURLs: []string{"https://example.com/1.png"}},
 	}, regions)

@@ -48,10 +48,9 @@ const incrementStatement = `
 // Consume counts one request of subject and returns an *ExceededError if it is beyond the limit.
 // The subject, which can be an email or IP address, is stored only as a hash.
 func (limiter *Limiter) Consume(ctx context.Context, rule Rule, subject string) error {
-	keyHash := sha256.Sum256([]byte(rule.Name + "\x00" + subject))
 	var hitCount, remainingSec int
 	err := limiter.db.WithContext(ctx).
-		Raw(incrementStatement, rule.Window.Seconds(), keyHash[:]).
+		Raw(incrementStatement, rule.Window.Seconds(), hashKey(rule, subject)).
 		Row().Scan(&hitCount, &remainingSec)
 	if err != nil {
 		return fmt.Errorf("count request for rule=%s: %w", rule.Name, err)
@@ -62,10 +61,24 @@ func (limiter *Limiter) Consume(ctx context.Context, rule Rule, subject string) 
 	return nil
 }
 
+// Refund reverses one Consume, for a request that had no effect.
+func (limiter *Limiter) Refund(ctx context.Context, rule Rule, subject string) error {
+	const statement = "UPDATE rate_limits SET hit_count = hit_count - 1 WHERE hit_count > 0 AND key_hash = ?"
+	if err := limiter.db.WithContext(ctx).Exec(statement, hashKey(rule, subject)).Error; err != nil {
+		return fmt.Errorf("refund request for rule=%s: %w", rule.Name, err)
+	}
+	return nil
+}
+
 // DeleteExpired deletes the counters whose window has ended.
 func (limiter *Limiter) DeleteExpired(ctx context.Context) error {
 	if err := limiter.db.WithContext(ctx).Exec("DELETE FROM rate_limits WHERE expires_at <= now()").Error; err != nil {
 		return fmt.Errorf("delete expired rate limit counters: %w", err)
 	}
 	return nil
+}
+
+func hashKey(rule Rule, subject string) []byte {
+	digest := sha256.Sum256([]byte(rule.Name + "\x00" + subject))
+	return digest[:]
 }

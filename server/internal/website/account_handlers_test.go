@@ -9,6 +9,7 @@ import (
 
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/podcast"
 	"kilocycle.app/server/internal/usersync"
@@ -21,7 +22,7 @@ func (f *fixture) addShow(title string) podcast.Show {
 	document.ExtraXML = `<itunes:image href="https://publisher.example/cover.jpg"/>`
 	feedURL := feedtest.StartPublisher(f.t).ServeBody("/private-token.xml", document.String())
 	show, err := f.services.Podcasts.AddShow(f.t.Context(), feedURL, "192.0.2.1")
-	requireNoError(f.t, err)
+	expect.NoError(f.t, err)
 	return show
 }
 

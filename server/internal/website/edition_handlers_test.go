@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"kilocycle.app/server/internal/brief"
+	"kilocycle.app/server/internal/expect"
 )
 
 var testGeneratedAt = time.Date(2026, time.March, 15, 5, 0, 0, 0, time.UTC)
@@ -23,7 +24,7 @@ func newStory(headline string) brief.Story {
 
 func (f *fixture) publishEdition(dayOffset int, stories ...brief.Story) {
 	f.t.Helper()
-	requireNoError(f.t, f.services.Briefs.Publish(f.t.Context(), testGeneratedAt.AddDate(0, 0, dayOffset), stories))
+	expect.NoError(f.t, f.services.Briefs.Publish(f.t.Context(), testGeneratedAt.AddDate(0, 0, dayOffset), stories))
 }
 
 func TestEditionShowsEachStoryWithAudioTextAndCredit(t *testing.T) {

@@ -16,6 +16,7 @@ import (
 	"kilocycle.app/server/internal/auth"
 	"kilocycle.app/server/internal/brief"
 	"kilocycle.app/server/internal/database/databasetest"
+	"kilocycle.app/server/internal/expect"
 	"kilocycle.app/server/internal/feed/feedtest"
 	"kilocycle.app/server/internal/httpapi"
 	"kilocycle.app/server/internal/mailer/mailertest"
@@ -52,16 +53,16 @@ func newConfiguredFixture(t testing.TB, config Config, podcastConfig podcast.Con
 	authConfig := auth.Config{SigningKey: strings.Repeat("k", 32), MailsPerIPPerHour: 60, Mail: f.mailServer.Config}
 
 	authService, err := auth.NewService(t.Context(), authConfig, testPublicURL, f.db, logger)
-	requireNoError(t, err)
+	expect.NoError(t, err)
 	syncService, err := usersync.NewService(f.db)
-	requireNoError(t, err)
+	expect.NoError(t, err)
 	podcastService, err := podcast.NewService(podcastConfig, f.db, feedtest.NewClient(), logger)
-	requireNoError(t, err)
+	expect.NoError(t, err)
 	f.services = Services{Logger: logger, Auth: authService, Sync: syncService, Podcasts: podcastService, Briefs: brief.NewService(f.db)}
 
 	f.app, err = httpapi.NewApp(httpapi.Config{RequestsPerIPPerMinute: 1000}, httpapi.Services{DB: f.db, Logger: logger, Auth: authService})
-	requireNoError(t, err)
-	requireNoError(t, RegisterRoutes(f.app, config, testPublicURL, f.services))
+	expect.NoError(t, err)
+	expect.NoError(t, RegisterRoutes(f.app, config, testPublicURL, f.services))
 	return f
 }
 
@@ -92,7 +93,7 @@ type browser struct {
 func (f *fixture) newBrowser() *browser {
 	f.t.Helper()
 	jar, err := cookiejar.New(nil)
-	requireNoError(f.t, err)
+	expect.NoError(f.t, err)
 	return &browser{
 		fixture:     f,
 		client:      &http.Client{Transport: f, Jar: jar},
@@ -103,7 +104,7 @@ func (f *fixture) newBrowser() *browser {
 func (b *browser) sendRequest(method, target string, form url.Values) reply {
 	b.t.Helper()
 	request, err := http.NewRequestWithContext(b.t.Context(), method, testPublicURL.String()+target, strings.NewReader(form.Encode()))
-	requireNoError(b.t, err)
+	expect.NoError(b.t, err)
 	request.Header.Set("Accept", "text/html")
 	if method == http.MethodPost {
 		request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
@@ -112,10 +113,10 @@ func (b *browser) sendRequest(method, target string, form url.Values) reply {
 		}
 	}
 	response, err := b.client.Do(request)
-	requireNoError(b.t, err)
+	expect.NoError(b.t, err)
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)
-	requireNoError(b.t, err)
+	expect.NoError(b.t, err)
 	return reply{t: b.t, response: response, body: string(body)}
 }
 
@@ -144,7 +145,7 @@ func (b *browser) signIn(email string) auth.Account {
 	b.t.Helper()
 	b.redeemLink(b.requestLink(email)).expectPath(accountPath)
 	var account auth.Account
-	requireNoError(b.t, b.db.Take(&account, "email = ?", email).Error)
+	expect.NoError(b.t, b.db.Take(&account, "email = ?", email).Error)
 	return account
 }
 
@@ -197,11 +198,4 @@ func (r reply) expectNoText(texts ...string) reply {
 		}
 	}
 	return r
-}
-
-func requireNoError(t testing.TB, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
 }
