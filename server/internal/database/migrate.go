@@ -96,8 +96,7 @@ func newMigrator(db *gorm.DB) (*migrator, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load River migrations: %w", err)
 	}
-	// Each feature has its own range of version numbers, so versions do not arrive in order.
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithAllowOutofOrder(true))
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
 	if err != nil {
 		return nil, fmt.Errorf("load migrations: %w", err)
 	}
