@@ -21,7 +21,11 @@ const DEFAULT_ICON = 'radio'
  */
 
 export function getCountryName(countryCode) {
-  return i18n.t(`catalog.countries.${countryCode}`, { defaultValue: countryCode })
+  // Each row of a list needs one, and `t` takes several times as long as this lookup.
+  return (
+    i18n.getResource(i18n.language, 'translation', `catalog.countries.${countryCode}`) ??
+    countryCode
+  )
 }
 
 export function getGenreName(genreId) {

@@ -35,48 +35,58 @@ export function createStationSearch(entries) {
     if (query === '') return []
 
     // Typing extends the query, and an extended query matches a subset of the previous matches.
-    let matches = query.startsWith(previous.query) ? previous.matches : entries
-    const words = query.split(' ')
-    for (const word of new Set(words)) {
-      matches = matches.filter((entry) => entry.compactText.includes(word))
-    }
+    const candidates = query.startsWith(previous.query) ? previous.matches : entries
+    const { matches, rankedStations } = scanEntries(candidates, query.split(' '))
 
     previous = { query, matches }
-    return rankMatches(matches, words)
+    return rankedStations
   }
 }
 
-// Exact names, then name prefixes, then word prefixes, then the rest. Each rank keeps the order of
-// `matches`, so no sort is needed. The loops are indexed because iterators are slow without a JIT.
-function rankMatches(matches, words) {
+// Ranks exact names, then name prefixes, then word prefixes, then the rest. Each rank keeps the
+// order of `entries`, so no sort is needed. Without a JIT, iterators and calls are most of the
+// cost, so this is one indexed loop in which a query of one word takes two string searches.
+function scanEntries(entries, words) {
   const namePrefix = words.join('')
-  const wordPrefixes = words.map((word) => ` ${word}`)
+  const [firstWord, ...otherWords] = words
+  const [firstWordPrefix, ...otherWordPrefixes] = words.map((word) => ` ${word}`)
+  const isSingleWord = otherWords.length === 0
 
   // "Radio 47" is no better a match for "radio 4" than "BBC Radio 4" is.
   const endsWithDigit = DIGITS.has(namePrefix.at(-1))
 
+  const matches = []
   const exactMatches = []
   const namePrefixMatches = []
   const wordPrefixMatches = []
   const substringMatches = []
 
-  for (let index = 0; index < matches.length; index += 1) {
-    const { station, compactText, wordText } = matches[index]
+  for (let index = 0; index < entries.length; index += 1) {
+    const entry = entries[index]
+    const { compactText } = entry
+    const offset = compactText.indexOf(firstWord)
+    if (offset < 0 || !(isSingleWord || includesAll(compactText, otherWords))) continue
+    matches.push(entry)
 
     if (
-      compactText.startsWith(namePrefix) &&
+      offset === 0 &&
+      (isSingleWord || compactText.startsWith(namePrefix)) &&
       !(endsWithDigit && DIGITS.has(compactText[namePrefix.length]))
     ) {
-      if (compactText[namePrefix.length] === '|') exactMatches.push(station)
-      else namePrefixMatches.push(station)
-    } else if (includesAll(wordText, wordPrefixes)) {
-      wordPrefixMatches.push(station)
+      if (compactText[namePrefix.length] === '|') exactMatches.push(entry.station)
+      else namePrefixMatches.push(entry.station)
+    } else if (
+      entry.wordText.includes(firstWordPrefix) &&
+      (isSingleWord || includesAll(entry.wordText, otherWordPrefixes))
+    ) {
+      wordPrefixMatches.push(entry.station)
     } else {
-      substringMatches.push(station)
+      substringMatches.push(entry.station)
     }
   }
 
-  return exactMatches.concat(namePrefixMatches, wordPrefixMatches, substringMatches)
+  const rankedStations = exactMatches.concat(namePrefixMatches, wordPrefixMatches, substringMatches)
+  return { matches, rankedStations }
 }
 
 function includesAll(text, substrings) {

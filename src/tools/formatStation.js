@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit'
+
 import { i18n } from '../i18n'
 
 const GENERIC_WORD = /^(r[aá]dio|радио|the|fm)$/i
@@ -16,6 +18,9 @@ export function shortenStationName(name) {
   return words.join(' ')
 }
 
+// In a list sorted by distance, consecutive rows mostly have the same text.
+const translateDistance = lruMemoize((key, distance) => i18n.t(key, { distance }))
+
 /** A rounded distance in the road unit of `countryCode`. The fix is too coarse for fractions. */
 export function formatDistance(distanceKm, countryCode) {
   const usesMiles = MILE_COUNTRY_CODES.includes(countryCode)
@@ -24,5 +29,5 @@ export function formatDistance(distanceKm, countryCode) {
     Math.round(usesMiles ? distanceKm / KILOMETERS_PER_MILE : distanceKm)
   )
 
-  return i18n.t(usesMiles ? 'radio.nearMe.miles' : 'radio.nearMe.kilometers', { distance })
+  return translateDistance(usesMiles ? 'radio.nearMe.miles' : 'radio.nearMe.kilometers', distance)
 }
