@@ -64,3 +64,25 @@ test('a tablet opens with the radio list beside the receiver', async ({ openApp 
   await expect(getDial(page)).toBeInViewport()
   await expect(page.getByTestId('popular-list')).toBeInViewport()
 })
+
+test('closing a foldable returns to the receiver when the list was not used', async ({
+  openApp
+}) => {
+  const page = await openApp({ stations, size: 'foldOpenSideways' })
+  await expect(page.getByTestId('popular-list')).toBeVisible()
+
+  await setScreenSize(page, 'foldClosed')
+
+  await expect(page.getByTestId('popular-list')).toBeHidden()
+  await expect(getDial(page)).toBeInViewport()
+})
+
+test('closing a foldable keeps the list that was in use', async ({ openApp }) => {
+  const page = await openApp({ stations, size: 'foldOpenSideways' })
+  await openRadioTab(page, 'Countries')
+
+  await setScreenSize(page, 'foldClosed')
+
+  await expect(getDial(page)).toBeHidden()
+  await expect(page.getByTestId('country-list')).toBeInViewport()
+})

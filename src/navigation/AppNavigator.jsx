@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, useNavigation } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { StackRoutesContext, useDevice, usePane } from '../screens/components'
@@ -12,6 +12,7 @@ import { colors } from '../styles'
 import { PaneLayout } from './PaneLayout'
 import { routes } from './routes'
 import { ScreenChrome } from './ScreenChrome'
+import { useListPane } from './useListPane'
 import { VoiceChoiceSheet } from './VoiceChoiceSheet'
 
 const Stack = createNativeStackNavigator()
@@ -33,7 +34,7 @@ export function AppNavigator() {
         <PaneLayout>
           <ScreenStack />
           <VoiceChoiceSheet />
-          {stackRoutes ? <NavigationEffects routeCount={stackRoutes.length} /> : null}
+          {stackRoutes ? <RequestedNavigation /> : null}
         </PaneLayout>
       </StackRoutesContext>
     </NavigationContainer>
@@ -41,6 +42,7 @@ export function AppNavigator() {
 }
 
 function ScreenStack() {
+  const handleTouchCapture = useListPane()
   const { hasReceiverPane } = usePane()
 
   function getScreenOptions({ route, navigation }) {
@@ -53,41 +55,27 @@ function ScreenStack() {
   }
 
   return (
-    <Stack.Navigator screenOptions={getScreenOptions}>
-      {routes.map(({ name, component, chrome }) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          layout={({ children }) => <ScreenChrome chrome={chrome}>{children}</ScreenChrome>}
-        />
-      ))}
-    </Stack.Navigator>
+    <View className="flex-1" onStartShouldSetResponderCapture={handleTouchCapture}>
+      <Stack.Navigator screenOptions={getScreenOptions}>
+        {routes.map(({ name, component, chrome }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={({ children }) => <ScreenChrome chrome={chrome}>{children}</ScreenChrome>}
+          />
+        ))}
+      </Stack.Navigator>
+    </View>
   )
 }
 
-function NavigationEffects({ routeCount }) {
+/** Opens the route that the store asks for, such as after a link or a sign-in. */
+function RequestedNavigation() {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const { hasReceiverPane } = usePane()
   const request = useSelector(selectNavigationRequest)
-
-  // Beside the receiver, the list pane is never empty.
-  useEffect(() => {
-    // `routeCount` lags the navigator by a render, in which a key can have opened a section.
-    if (hasReceiverPane && navigation.getCurrentRoute().name === 'Receiver')
-      navigation.navigate('Radio')
-  }, [navigation, hasReceiverPane, routeCount])
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !hasReceiverPane || routeCount !== 2) return
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp()
-      return true
-    })
-    return () => subscription.remove()
-  }, [hasReceiverPane, routeCount])
 
   useEffect(() => {
     if (!request) return

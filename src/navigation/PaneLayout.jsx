@@ -11,6 +11,7 @@ import { ReceiverPane } from '../screens/ReceiverScreen'
 import { computeLayout } from '../styles'
 import { KcSheetHost } from '../ui'
 
+const MIN_REGULAR_PANE_WIDTH = 360
 const MAX_SHORT_PANE_HEIGHT = 500
 
 /**
@@ -70,6 +71,7 @@ function Pane({ testID, mode, width, height, innerEdge, children }) {
       mode,
       width,
       height,
+      isNarrow: width < MIN_REGULAR_PANE_WIDTH,
       isShort: height <= MAX_SHORT_PANE_HEIGHT,
       hasReceiverPane: mode === 'sideBySide' || mode === 'stacked'
     }),

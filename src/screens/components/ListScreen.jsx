@@ -8,12 +8,14 @@ import { KcFaceplate, KcMetalButton, KcText } from '../../ui'
 
 import { usePane } from './AppContext'
 
+const NARROW_TITLE_STYLE = { fontSize: 14, letterSpacing: 1 }
+
 /** A dark panel under a metal header. `actions`, such as KcMetalButtons, stand at the header's end. */
 export function ListScreen({ title, actions, children }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
-  const { isShort } = usePane()
+  const { isNarrow, isShort } = usePane()
   const hasBackButton = useHasBackButton()
 
   return (
@@ -43,6 +45,7 @@ export function ListScreen({ title, actions, children }) {
             numberOfLines={1}
             adjustsFontSizeToFit
             className="shrink grow"
+            style={isNarrow ? NARROW_TITLE_STYLE : undefined}
           >
             {title}
           </KcText>

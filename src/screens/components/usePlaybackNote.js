@@ -8,6 +8,7 @@ import {
   selectPlayerStatus,
   selectSongTitle
 } from '../../store/player'
+import { selectIsAirplaneModeOn } from '../../store/settings'
 
 /** What the dial says below the title, as `{ icon, text, isError }`, or null. */
 export function usePlaybackNote() {
@@ -16,7 +17,9 @@ export function usePlaybackNote() {
   const errorKey = useSelector(selectPlayerErrorKey)
   const songTitle = useSelector(selectSongTitle)
   const chapter = useSelector(selectCurrentChapter)
-  const isStation = useSelector((state) => selectCurrentItem(state)?.type === 'station')
+  const isAirplaneModeOn = useSelector(selectIsAirplaneModeOn)
+  const itemType = useSelector((state) => selectCurrentItem(state)?.type)
+  const isStation = itemType === 'station'
 
   switch (status) {
     case 'error':
@@ -29,6 +32,7 @@ export function usePlaybackNote() {
         text: t(isStation ? 'receiver.status.tuning' : 'receiver.status.loading')
       }
   }
+  if (isAirplaneModeOn && isStation) return { icon: 'airplane', text: t('general.airplaneModeOn') }
   if (status === 'paused' && isStation) return { icon: 'pause', text: t('receiver.status.paused') }
   if (chapter) return { icon: 'bookmark-outline', text: chapter.title }
   return songTitle ? { icon: 'music-note', text: songTitle } : null

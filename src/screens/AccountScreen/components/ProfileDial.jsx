@@ -4,11 +4,13 @@ import { useSelector } from 'react-redux'
 
 import { selectRecords } from '../../../store/records'
 import { KcDialPlate, KcText } from '../../../ui'
+import { usePane } from '../../components'
 import { DialWindow } from '../../components/account'
 
 const PROVIDER_ICONS = { apple: 'apple', google: 'google', email: 'email-outline' }
 
 export function ProfileDial({ account }) {
+  const { isNarrow } = usePane()
   const { t } = useTranslation()
 
   return (
@@ -27,7 +29,12 @@ export function ProfileDial({ account }) {
           <KcText variant="overline" tone="dial" isOnHardware>
             {t(`account.profile.${account.provider}`)}
           </KcText>
-          <KcText variant="heading" tone="glow" isOnHardware numberOfLines={3}>
+          <KcText
+            variant={isNarrow ? 'label' : 'heading'}
+            tone="glow"
+            isOnHardware
+            numberOfLines={3}
+          >
             {account.email ?? t('account.profile.noEmail')}
           </KcText>
         </View>

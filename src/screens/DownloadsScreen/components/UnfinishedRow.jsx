@@ -94,9 +94,9 @@ function TransferProgress({ episodeId }) {
     <View className="mt-0.5 flex-row items-center gap-2">
       <KcProgressBar
         ratio={totalBytes ? receivedBytes / totalBytes : 0}
-        className="w-[72px] shrink"
+        className="min-w-[16px] max-w-[72px] flex-1"
       />
-      <KcText variant="caption" tone="secondary" className="max-w-[85%]">
+      <KcText variant="caption" tone="secondary" className="shrink">
         {text}
       </KcText>
     </View>

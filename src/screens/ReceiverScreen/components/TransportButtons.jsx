@@ -9,7 +9,7 @@ import { selectIsShowShareable } from '../../../store/podcasts'
 import { selectIsPreset, togglePreset } from '../../../store/presets'
 import { colors } from '../../../styles'
 import { KcMetalButton } from '../../../ui'
-import { PlayPauseButton, ShareSheet } from '../../components'
+import { PlayPauseButton, ShareSheet, usePane } from '../../components'
 
 import { SleepTimerSheet } from './SleepTimerSheet'
 
@@ -27,7 +27,8 @@ export function TransportButtons({ isCompact }) {
   const isShareable = useSelector(selectIsNowPlayingShareable)
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
-  const size = isCompact ? 42 : 50
+  const { isNarrow } = usePane()
+  const size = isCompact || isNarrow ? 42 : 50
 
   return (
     <View className="w-full max-w-[460px] flex-row justify-between self-center px-1.5">

@@ -10,14 +10,13 @@ import { ShowDownloadButton } from '../../components/downloads'
 import { ShowDescription } from './ShowDescription'
 
 const MIN_WIDE_WIDTH = 560
-const MIN_REGULAR_WIDTH = 360
 
 function useHeaderLayout() {
-  const { width, isShort } = usePane()
+  const { width, isNarrow, isShort } = usePane()
   const isWide = width >= MIN_WIDE_WIDTH
 
   if (isWide && !isShort) return { isWide, artworkSize: 184 }
-  return { isWide, artworkSize: width >= MIN_REGULAR_WIDTH ? 118 : 96 }
+  return { isWide, artworkSize: isNarrow ? 96 : 118 }
 }
 
 export function ShowHeader({ show }) {
