@@ -22,12 +22,12 @@ const VIEWPORTS = {
 }
 const ALL_SIZES = Object.keys(VIEWPORTS)
 
-/** Writes screenshots/website-<name>-<size>.png, and fails if the page scrolls sideways. */
+/** Writes screenshots/website/<name>-<size>.png, and fails if the page scrolls sideways. */
 async function savePage(page, name, { sizes = ['phone', 'desktop'], isFullPage = true } = {}) {
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size])
     await page.screenshot({
-      path: path.join(ROOT_DIRECTORY, 'screenshots', `website-${name}-${size}.png`),
+      path: path.join(ROOT_DIRECTORY, 'screenshots', `website/${name}-${size}.png`),
       fullPage: isFullPage,
       animations: 'disabled'
     })

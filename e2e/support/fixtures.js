@@ -9,6 +9,7 @@ import { dropDatabase } from '../../dev/stack/database.mjs'
 import { findChromium } from '../../dev/stack/programs.mjs'
 import { startStack } from '../../dev/stack/startStack.mjs'
 
+import { expectAccessibleControls } from './accessibility'
 import { recordPageProblems } from './recordPageProblems'
 import { SCREEN_SIZES, setScreenSize } from './screenSizes'
 
@@ -132,6 +133,9 @@ export const test = baseTest.extend({
       return page
     })
 
+    for (const page of contexts.flatMap((context) => context.pages())) {
+      await expectAccessibleControls(page, 'the last screen')
+    }
     await Promise.all(contexts.map((context) => context.close()))
   }
 })
