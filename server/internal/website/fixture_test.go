@@ -60,7 +60,7 @@ func newConfiguredFixture(t testing.TB, config Config, podcastConfig podcast.Con
 	expect.NoError(t, err)
 	f.services = Services{Logger: logger, Auth: authService, Sync: syncService, Podcasts: podcastService, Briefs: brief.NewService(f.db)}
 
-	f.app, err = httpapi.NewApp(httpapi.Config{RequestsPerIPPerMinute: 1000}, httpapi.Services{DB: f.db, Logger: logger, Auth: authService})
+	f.app, err = httpapi.NewApp(httpapi.Config{RequestsPerIPPerMinute: 1_000_000}, httpapi.Services{DB: f.db, Logger: logger, Auth: authService})
 	expect.NoError(t, err)
 	expect.NoError(t, RegisterRoutes(f.app, config, testPublicURL, f.services))
 	return f
