@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
+import { transformAsync } from '@babel/core'
 import tailwindcss from 'tailwindcss'
 import { defineConfig } from 'vite'
 import { rnw } from 'vite-plugin-rnw'
@@ -17,12 +18,25 @@ function getBabelOptions(moduleId) {
   return { plugins: mayHaveWorklets ? ['react-native-worklets/plugin'] : [] }
 }
 
+// The development server prebundles dependencies without Babel, and Swipeable has worklets.
+const swipeableWorkletsPlugin = {
+  name: 'swipeable-worklets',
+  transform: {
+    filter: { id: /ReanimatedSwipeable/ },
+    async handler(source, filename) {
+      const options = { filename, configFile: false, parserOpts: { plugins: ['jsx'] } }
+      return (await transformAsync(source, { ...options, ...getBabelOptions(filename) })).code
+    }
+  }
+}
+
 export default defineConfig({
   root: import.meta.dirname,
   logLevel: 'warn',
   clearScreen: false,
   css: { postcss: { plugins: [tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js'))] } },
   plugins: [rnw({ jsxImportSource: 'nativewind', babel: getBabelOptions })],
+  optimizeDeps: { rolldownOptions: { plugins: [swipeableWorkletsPlugin] } },
   // Unminified names keep the stack traces of failed tests readable.
   build: {
     minify: false,
