@@ -22,7 +22,7 @@ func TestCheckSchemaRefusesAnEmptyDatabase(t *testing.T) {
 func TestCheckSchemaRefusesAMissingMigration(t *testing.T) {
 	t.Parallel()
 	db := databasetest.Open(t)
-	databasetest.Exec(t, db, "DELETE FROM goose_db_version WHERE version_id = 1")
+	databasetest.Exec(t, db, "DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)")
 
 	if err := database.CheckSchema(t.Context(), db); !errors.Is(err, database.ErrSchemaOutdated) {
 		t.Errorf("error = %v, expected ErrSchemaOutdated", err)
