@@ -22,7 +22,11 @@ const (
 	testCrashJSON  = `{"name":"TypeError","message":"x is undefined","stack":"at stepPreset (bundle:1:2)","isFatal":true,"appVersion":"1.0.0","platform":"ios","occurredAt":"2026-01-01T00:00:00Z"}`
 )
 
-var httpClient = &http.Client{Timeout: responseTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 64}}
+var httpClient = &http.Client{
+	Timeout:       responseTimeout,
+	Transport:     &http.Transport{MaxIdleConnsPerHost: 64},
+	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+}
 
 var loadRouter = sync.OnceValues(func() (routers.Router, error) {
 	document, err := api.LoadDocument()

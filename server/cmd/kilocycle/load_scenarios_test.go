@@ -55,7 +55,8 @@ func buildScenarios(r *replica) []scenario {
 	}
 	scenarios = append(scenarios, f.buildSyncScenarios()...)
 	scenarios = append(scenarios, f.buildPodcastScenarios()...)
-	return append(scenarios, f.buildAuthScenarios()...)
+	scenarios = append(scenarios, f.buildAuthScenarios()...)
+	return append(scenarios, f.buildWebsiteAccountScenarios()...)
 }
 
 func buildFixedScenario(name string, fixed call) scenario {
@@ -135,6 +136,30 @@ func (f loadFixture) buildAuthScenarios() []scenario {
 	}
 }
 
+func (f loadFixture) buildWebsiteAccountScenarios() []scenario {
+	buildCall := func(route, sessionToken, form string) call {
+		return call{route: route, body: form, headers: map[string]string{
+			"Content-Type":   "application/x-www-form-urlencoded",
+			"Cookie":         "__Host-kilocycle_session=" + sessionToken,
+			"Sec-Fetch-Site": "same-origin",
+		}}
+	}
+	return []scenario{
+		buildFixedScenario("GET website sign-in form", call{route: "GET /sign-in"}),
+		{"POST website sign-in", func(index int) call {
+			return buildCall("POST /sign-in", "", fmt.Sprintf("email=listener%d@example.com", index))
+		}},
+		{"GET website link page", func(index int) call { return call{route: "GET /sign-in/link?token=" + f.insertLink(index)} }},
+		{"POST website link", func(index int) call { return buildCall("POST /sign-in/link", "", "token="+f.insertLink(index)) }},
+		{"GET website account", func(index int) call { return buildCall("GET /my-account", f.tokens[index], "") }},
+		{"POST website sign-out", func(int) call { return buildCall("POST /sign-out", f.insertAccount(), "") }},
+		{"POST website deletion", func(int) call {
+			accountID := uuid.NewString()
+			return buildCall("POST /my-account/delete", f.insertAccountWithID(accountID), "confirmation=DELETE&accountId="+accountID)
+		}},
+	}
+}
+
 func (f loadFixture) signToken(accountID string) string {
 	claims := jwt.RegisteredClaims{ID: accountID, Subject: accountID, ExpiresAt: jwt.NewNumericDate(time.Now().Add(24 * time.Hour))}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(testSigningKey))
@@ -154,7 +179,10 @@ func (f loadFixture) insertLink(accountIndex int) string {
 
 // insertAccount returns the session token of a new account of 100 records.
 func (f loadFixture) insertAccount() string {
-	accountID := uuid.NewString()
+	return f.insertAccountWithID(uuid.NewString())
+}
+
+func (f loadFixture) insertAccountWithID(accountID string) string {
 	databasetest.Exec(f.tb, f.db, `
 		WITH account AS (INSERT INTO accounts (id) VALUES (?) RETURNING id),
 			session AS (INSERT INTO sessions SELECT id, id, 'email', now() + interval '1 day' FROM account),

@@ -3,6 +3,7 @@ package main
 import (
 	_ "embed"
 	"fmt"
+	"maps"
 	"net/http"
 	"os/exec"
 	"slices"
@@ -79,7 +80,9 @@ func measureScenario(b *testing.B, r *replica, scenario scenario, connectionCoun
 		for index := range calls {
 			calls[index] = scenario.buildCall(index)
 			// Each request has its own client address, as in production.
-			calls[index].headers = map[string]string{"X-Forwarded-For": fmt.Sprintf("10.0.%d.%d", index/256, index%256)}
+			headers := map[string]string{"X-Forwarded-For": fmt.Sprintf("10.0.%d.%d", index/256, index%256)}
+			maps.Copy(headers, calls[index].headers)
+			calls[index].headers = headers
 		}
 
 		startTime := time.Now()
@@ -112,7 +115,9 @@ func sendConcurrently(r *replica, calls []call, connectionCount int) ([]time.Dur
 				if err != nil {
 					return err
 				}
-				if actual.status >= http.StatusMultipleChoices {
+				isFormAccepted := actual.status == http.StatusSeeOther && actual.request.Method == http.MethodPost &&
+					actual.header.Get("Location") != "/sign-in"
+				if actual.status >= http.StatusMultipleChoices && !isFormAccepted {
 					return fmt.Errorf("%s: status=%d body=%s", calls[index].route, actual.status, actual.body)
 				}
 			}
