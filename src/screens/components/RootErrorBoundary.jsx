@@ -1,6 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StatusBar, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { reportCrash } from '../../store/crashes'
@@ -25,6 +25,7 @@ function RecoveryScreen({ resetErrorBoundary }) {
 
   return (
     <View className="flex-1 bg-panel">
+      <StatusBar barStyle="light-content" />
       <KcEmptyState
         icon="fuse-alert"
         title={t('general.crash.title')}
