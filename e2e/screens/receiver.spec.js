@@ -96,3 +96,30 @@ test('200% text', async ({ openApp, streamServer }) => {
 
   await saveScreenshot(page, 'receiver/large-text', { sizes: ['smallPhone', 'phone'] })
 })
+
+test('the choice after an ambiguous voice request', async ({ openApp }) => {
+  const page = await openApp({ stations: demoStations })
+
+  await page.evaluate(() =>
+    window.kilocycle.device.voiceAssistant.simulateRequest({ query: 'Tokyo', canAsk: false })
+  )
+
+  await expect(page.getByRole('dialog', { name: 'Which one did you mean?' })).toBeVisible()
+  await saveScreenshot(page, 'receiver/voice-choice')
+})
+
+test('the recovery screen after a render error', async ({ openApp, pageProblems }) => {
+  const page = await openApp({ stations: demoStations })
+  await expect(getDial(page)).toBeVisible()
+  await page.evaluate(() => {
+    window.kilocycle.device.audioRoute.getRoute = () => {
+      throw new Error('simulated render error')
+    }
+  })
+
+  await dispatchAction(page, 'settings', 'toggleAirplaneMode')
+
+  await expect(getButton(page, 'Back to the receiver')).toBeVisible()
+  await saveScreenshot(page, 'receiver/recovery')
+  expect(pageProblems.splice(0)).toEqual([expect.stringContaining('simulated render error')])
+})
