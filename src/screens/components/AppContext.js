@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react'
 /** `{ device, config, catalog }`: the same dependencies that the store's thunks receive. */
 export const DependenciesContext = createContext(null)
 
-/** The layout `mode`, and the `width` and `height` of the pane that contains the component. */
+/** The component's pane: `{ mode, width, height, isNarrow, isShort, hasReceiverPane }`. */
 export const PaneContext = createContext(null)
 
 export const useDevice = () => useContext(DependenciesContext).device
